@@ -1,0 +1,3 @@
+module mitthu/server
+
+go 1.26.8
