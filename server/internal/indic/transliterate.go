@@ -1,0 +1,40 @@
+package indic
+
+import (
+	"strings"
+	"unicode"
+
+	"golang.org/x/text/unicode/norm"
+)
+
+// Transliterate converts the letters and digits of the other script to the script of the
+// language to. A danda becomes a period in Gujarati. Characters with no counterpart are unchanged.
+func Transliterate(text string, to Language) string {
+	if to == Gujarati {
+		return strings.Map(convertToGujarati, norm.NFC.String(text))
+	}
+	return strings.Map(convertToDevanagari, text)
+}
+
+const blockDistance = gujaratiBlockStart - devanagariBlockStart
+
+func convertToGujarati(character rune) rune {
+	if character == '।' {
+		return '.'
+	}
+	if hasDevanagariCounterpart(character + blockDistance) {
+		return character + blockDistance
+	}
+	return character
+}
+
+func convertToDevanagari(character rune) rune {
+	if hasDevanagariCounterpart(character) {
+		return character - blockDistance
+	}
+	return character
+}
+
+func hasDevanagariCounterpart(character rune) bool {
+	return character < gujaratiBlockStart+offsetLastSign && unicode.Is(unicode.Gujarati, character)
+}
