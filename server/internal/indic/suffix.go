@@ -12,15 +12,15 @@ const (
 	agentiveSign   = "ે"
 )
 
-// caseSuffixes lists the Gujarati case suffixes that correspond to Hindi postpositions.
+// CaseSuffixes lists the Gujarati case suffixes that correspond to Hindi postpositions.
 // A suffix precedes the shorter suffixes that it ends with.
-var caseSuffixes = []string{"માંથી", "માં", "થી", "ને", "નો", "ની", "નું", "ના", "નાં", agentiveLetter, agentiveSign}
+var CaseSuffixes = [...]string{"માંથી", "માં", "થી", "ને", "નો", "ની", "નું", "ના", "નાં", agentiveLetter, agentiveSign}
 
 // ListSuffixSplits yields each division of a folded Gujarati word into a stem and a case suffix,
 // longest suffix first. The sign ે is yielded as the letter એ. The stem may not be a real word.
 func ListSuffixSplits(word string) iter.Seq2[string, string] {
 	return func(yield func(stem, suffix string) bool) {
-		for _, suffix := range caseSuffixes {
+		for _, suffix := range CaseSuffixes {
 			stem, hasSuffix := strings.CutSuffix(word, suffix)
 			if suffix == agentiveSign {
 				suffix = agentiveLetter
