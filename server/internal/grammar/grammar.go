@@ -1,0 +1,83 @@
+// Package grammar analyzes a sentence with the lexicon, proposes inflected translations of its parts
+// to the decoder, and corrects agreement in the decoder's output.
+//
+// Analysis has four stages: segmentation into units, selection of each unit's sense, parsing of each
+// clause, and transfer of case and agreement to the target language.
+package grammar
+
+import (
+	"io/fs"
+
+	"mitthu/server/data"
+	"mitthu/server/internal/indic"
+	"mitthu/server/internal/morphology"
+)
+
+// Grammar holds the lexicon and the transfer rules. It is safe for concurrent use.
+type Grammar struct {
+	directions map[indic.Language]*direction
+}
+
+// direction holds the data for one source language.
+type direction struct {
+	from           indic.Language
+	source, target *morphology.Dictionary
+	postpositions  postpositionTable
+	auxiliaries    constructionTable
+	tenses         constructionTable
+}
+
+// Load reads the embedded lexicon and grammar tables.
+func Load() (*Grammar, error) {
+	return loadFiles(data.GrammarFiles)
+}
+
+func loadFiles(files fs.FS) (*Grammar, error) {
+	lexicon, err := morphology.LoadLexicon(files)
+	if err != nil {
+		return nil, err
+	}
+	grammar := &Grammar{directions: map[indic.Language]*direction{}}
+	for from, source := range lexicon {
+		rules := &direction{from: from, source: source, target: lexicon[from.Other()]}
+		if rules.postpositions, err = rules.loadPostpositions(files); err != nil {
+			return nil, err
+		}
+		if rules.auxiliaries, err = rules.loadConstructions(files, "grammar/auxiliaries.tsv"); err != nil {
+			return nil, err
+		}
+		if rules.tenses, err = rules.loadConstructions(files, "grammar/tenses.tsv"); err != nil {
+			return nil, err
+		}
+		grammar.directions[from] = rules
+	}
+	return grammar, nil
+}
+
+// IsNegation reports whether the folded word, in either language, negates its clause.
+func (grammar *Grammar) IsNegation(word string) bool {
+	for _, rules := range grammar.directions {
+		if findNegator(rules.source.FindReadings(word)) != nil {
+			return true
+		}
+	}
+	return false
+}
+
+// Fallback handles the words that the lexicon lacks.
+type Fallback interface {
+	// TranslateWord returns the best translation of one folded word, in standard spelling.
+	TranslateWord(word string) string
+	// SplitSuffix separates a Gujarati case suffix; suffix is "" if the word has none.
+	SplitSuffix(word string) (stem, suffix string)
+}
+
+// Analyze parses one sentence. words holds its folded tokens, without whitespace.
+func (grammar *Grammar) Analyze(words []string, from indic.Language, fallback Fallback) *Analysis {
+	parsed := newSentence(grammar.directions[from], words, fallback)
+	parsed.segment()
+	parsed.selectSenses()
+	parsed.parseClauses()
+	parsed.transfer()
+	return &Analysis{Candidates: parsed.listCandidates(), Confidence: parsed.computeConfidence(), sentence: parsed}
+}

@@ -1,0 +1,177 @@
+package grammar
+
+import (
+	"slices"
+
+	"mitthu/server/internal/morphology"
+)
+
+const (
+	maxAuxiliaryCount = 3
+	maxInfixCount     = 2
+)
+
+// auxiliaryLexeme stands for the main verb of a group that has none, such as the copula.
+var auxiliaryLexeme = &morphology.Lexeme{PartOfSpeech: morphology.Verb, Agreement: morphology.AnyAgreement}
+
+// verbCursor is a partly matched verb group. It is passed by value, so a failed branch leaves no trace.
+type verbCursor struct {
+	verbGroup
+	start, end int
+	headword   *morphology.Headword
+	agreement  morphology.Agreement
+	negator    morphology.Category
+}
+
+func newVerbCursor(start, end int, headword *morphology.Headword) verbCursor {
+	return verbCursor{start: start, end: end, headword: headword, agreement: morphology.AnyAgreement}
+}
+
+// matchSimpleVerbs adds a match for each verb group at start whose main verb is a single word.
+func (parsed *sentence) matchSimpleVerbs(start int) {
+	verbIndex := start
+	if findNegator(parsed.getReadings(start)) != nil {
+		verbIndex++
+	}
+	parsed.matchTenses(newVerbCursor(start, start, nil), nil, "")
+	for _, reading := range parsed.getReadings(verbIndex) {
+		if reading.PartOfSpeech == morphology.Verb {
+			parsed.matchConstructions(newVerbCursor(start, start, reading.Headword), reading.Paradigm, reading.Category)
+		}
+	}
+}
+
+// matchComplexVerbs adds a match for each multi-word verb whose complement starts at start.
+func (parsed *sentence) matchComplexVerbs(start int) {
+	node := parsed.source.ComplexVerbs.Child(parsed.words[start])
+	for end := start + 1; node != nil; node, end = node.Child(parsed.getWord(end)), end+1 {
+		for _, headword := range node.Values() {
+			cursor := newVerbCursor(start, end, headword)
+			for {
+				parsed.matchParadigm(cursor, headword.Paradigm)
+				infix := parsed.findReading(cursor.end, morphology.Particle, morphology.Adverb)
+				if infix == nil || infix.HasTag(morphology.NegationTag) || len(cursor.infixes) == maxInfixCount {
+					break
+				}
+				cursor.infixes = append(slices.Clip(cursor.infixes), infix.Senses[0].Target)
+				cursor.end++
+			}
+		}
+	}
+}
+
+// matchParadigm continues a group whose next verb must be a form of paradigm.
+func (parsed *sentence) matchParadigm(cursor verbCursor, paradigm morphology.Paradigm) {
+	for parsed.skipInterruption(&cursor) {
+		continue
+	}
+	word := parsed.getWord(cursor.end)
+	var previous morphology.Category
+	for index := range paradigm {
+		if form := &paradigm[index]; form.Key == word && form.Category != previous {
+			previous = form.Category
+			parsed.matchConstructions(cursor, paradigm, form.Category)
+		}
+	}
+}
+
+func (parsed *sentence) matchConstructions(cursor verbCursor, paradigm morphology.Paradigm, category morphology.Category) {
+	parsed.matchTenses(cursor, paradigm, category)
+	if len(cursor.auxiliaries) == maxAuxiliaryCount {
+		return
+	}
+	for _, auxiliary := range parsed.auxiliaries[category] {
+		if next := cursor; parsed.matchSlots(&next, auxiliary, paradigm) {
+			next.auxiliaries = append(slices.Clip(next.auxiliaries), auxiliary)
+			parsed.matchParadigm(next, auxiliary.source.auxiliary)
+		}
+	}
+}
+
+func (parsed *sentence) matchTenses(cursor verbCursor, paradigm morphology.Paradigm, category morphology.Category) {
+	for _, tense := range parsed.tenses[category] {
+		next := cursor
+		if !parsed.matchSlots(&next, tense, paradigm) {
+			continue
+		}
+		parsed.consumeTrailingNegator(&next)
+		if next.negator != tense.source.negator || !parsed.allowsPosition(tense, next.start, next.end) {
+			continue
+		}
+		next.tense = tense
+		match := unit{start: next.start, end: next.end, headword: next.headword, verbGroup: next.verbGroup, formAgreement: next.agreement}
+		match.Sense = morphology.Sense{Source: auxiliaryLexeme, Target: auxiliaryLexeme}
+		if next.headword != nil {
+			match.Sense = next.headword.Senses[0]
+		}
+		parsed.addMatch(match)
+	}
+}
+
+// matchSlots consumes the source words of rule. Its negator may stand anywhere in the group.
+func (parsed *sentence) matchSlots(cursor *verbCursor, rule *construction, openVerb morphology.Paradigm) bool {
+	for _, slot := range rule.source.slots {
+		if slot.isNegator {
+			continue
+		}
+		if slot.paradigm == nil {
+			slot.paradigm = openVerb
+		}
+		agreement := slot.paradigm.FindAgreement(parsed.getWord(cursor.end), slot.category)
+		for agreement == 0 && parsed.skipInterruption(cursor) {
+			agreement = slot.paradigm.FindAgreement(parsed.getWord(cursor.end), slot.category)
+		}
+		if slot.agreement == 0 {
+			cursor.agreement &= agreement
+		} else if !agreement.Allows(slot.agreement) {
+			return false
+		}
+		if cursor.agreement == 0 {
+			return false
+		}
+		cursor.end++
+	}
+	return true
+}
+
+// skipInterruption consumes a negator or an emphatic particle, if the group has none yet.
+func (parsed *sentence) skipInterruption(cursor *verbCursor) bool {
+	negator := findNegator(parsed.getReadings(cursor.end))
+	particle := parsed.findReading(cursor.end, morphology.Particle)
+	switch {
+	case negator != nil && cursor.negator == "":
+		cursor.negator = negator.Category
+		cursor.agreement = cursor.agreement.Narrow(negator.FormAgreement)
+	case negator == nil && particle != nil && particle.HasTag(morphology.EmphaticTag) && cursor.particle == nil && cursor.end > cursor.start:
+		cursor.particle = particle.Senses[0].Target
+	default:
+		return false
+	}
+	cursor.end++
+	return true
+}
+
+// consumeTrailingNegator takes a negator after the verb, unless it belongs to a following verb or
+// is a question tag.
+func (parsed *sentence) consumeTrailingNegator(cursor *verbCursor) {
+	next := *cursor
+	for next.negator == "" && parsed.skipInterruption(&next) {
+		negator := findNegator(parsed.getReadings(next.end - 1))
+		isBeforeVerb := !parsed.isClauseBoundary(next.end) && parsed.findReading(next.end, morphology.Verb) != nil
+		if negator != nil && !negator.HasTag(morphology.PreverbalTag) && !isBeforeVerb {
+			*cursor = next
+		}
+	}
+}
+
+func (parsed *sentence) allowsPosition(tense *construction, start, end int) bool {
+	switch {
+	case tense.tags&finalTag != 0:
+		return parsed.isClauseBoundary(end) && (start > 0 || !parsed.isPunctuation(1))
+	case tense.tags&medialTag != 0:
+		return !parsed.isClauseBoundary(end)
+	case tense.tags&attributiveTag != 0:
+		return parsed.isNounPhraseStart(end)
+	}
+	return true
+}

@@ -1,0 +1,150 @@
+package grammar
+
+import (
+	"slices"
+	"unicode"
+	"unicode/utf8"
+
+	"mitthu/server/internal/indic"
+	"mitthu/server/internal/morphology"
+)
+
+// matchWords adds a match for each lexicon entry, other than a verb, that starts at start.
+func (parsed *sentence) matchWords(start int) {
+	node := &parsed.source.Readings
+	for index := start; index < len(parsed.words) && node != nil; index++ {
+		word := parsed.words[index]
+		if word == hyphen && index > start && parsed.words[index-1] != hyphen {
+			continue
+		}
+		if parsed.from == indic.Gujarati {
+			for stem, suffix := range indic.ListSuffixSplits(word) {
+				for _, reading := range node.Child(stem).Values() {
+					parsed.addWordMatch(start, index+1, reading, suffixMark+suffix)
+				}
+			}
+		}
+		node = node.Child(word)
+		for _, reading := range node.Values() {
+			parsed.addWordMatch(start, index+1, reading, "")
+		}
+	}
+}
+
+// addWordMatch adds a match for reading with its postposition. suffix is a case suffix that was
+// removed from the last word, or "".
+func (parsed *sentence) addWordMatch(start, end int, reading morphology.Reading, suffix string) {
+	match := unit{start: start, end: end, headword: reading.Headword, Sense: reading.Senses[0]}
+	match.formAgreement = reading.Agreement.Narrow(reading.FormAgreement)
+	isFusedCase := reading.Category != morphology.Base && reading.Category != morphology.ObliqueStem
+	switch {
+	case match.is(morphology.Verb), isFusedCase && suffix != "":
+		return
+	case match.hasTag(morphology.StandaloneTag) && (!parsed.isPunctuation(start-1) || !parsed.isPunctuation(end)):
+		return
+	case suffix != "":
+		match.score = suffixSplitScore
+	case isFusedCase:
+		suffix = parsed.source.CaseMarkers.Inflect(reading.Category, reading.FormAgreement)
+		if match.is(morphology.Pronoun) {
+			match.formAgreement = reading.Agreement
+		}
+	}
+
+	if !match.is(morphology.Conjunction) && !match.is(morphology.Particle) && !match.is(morphology.Phrase) {
+		parsed.attachPostposition(&match, suffix)
+	}
+	needsPostposition := suffix != "" || reading.Category == morphology.ObliqueStem
+	if match.postpositions != nil || !needsPostposition {
+		parsed.addMatch(match)
+	}
+}
+
+// attachPostposition extends host over the longest postposition that follows it.
+func (parsed *sentence) attachPostposition(host *unit, suffix string) {
+	node, end := parsed.postpositions.matches, host.end
+	if suffix == "" {
+		suffix = parsed.getWord(end)
+		if node.Child(suffix) == nil || parsed.isPerfectiveVerb(end) {
+			return
+		}
+		end++
+	}
+	for node = node.Child(suffix); node != nil; node, end = node.Child(parsed.getWord(end)), end+1 {
+		if slices.ContainsFunc(node.Values(), func(match postpositionMatch) bool { return parsed.allowsHost(match.rule, host) }) {
+			host.postpositions, host.end = node.Values(), end
+		}
+	}
+}
+
+func (parsed *sentence) allowsHost(rule *postpositionRule, host *unit) bool {
+	return len(rule.host) == 0 || slices.ContainsFunc(rule.host, func(cue string) bool { return parsed.matchesCue(host, cue) })
+}
+
+// isPerfectiveVerb reports whether a word that can be a postposition, such as की, is here the verb
+// of its clause: it has an auxiliary, or the clause has an ergative subject.
+func (parsed *sentence) isPerfectiveVerb(index int) bool {
+	matchCount := len(parsed.matches)
+	parsed.matchSimpleVerbs(index)
+	verbs := parsed.matches[matchCount:]
+	parsed.matches = parsed.matches[:matchCount]
+
+	for verbIndex := range verbs {
+		verb := &verbs[verbIndex]
+		if verb.isFiniteVerb() && (verb.auxiliaries != nil || parsed.isClauseBoundary(verb.end) && parsed.hasInOpenClause(isErgative)) {
+			return true
+		}
+	}
+	return false
+}
+
+func isErgative(candidate *unit) bool {
+	return candidate.getSourcePostposition().isCase(morphology.ErgativeCase)
+}
+
+var (
+	punctuationLexeme = &morphology.Lexeme{PartOfSpeech: punctuation, Agreement: morphology.AnyAgreement}
+	unknownLexeme     = &morphology.Lexeme{PartOfSpeech: morphology.Name, Agreement: morphology.ThirdPerson}
+	numberLexeme      = &morphology.Lexeme{PartOfSpeech: morphology.Numeral, Agreement: morphology.AnyAgreement}
+	numberOneLexeme   = &morphology.Lexeme{PartOfSpeech: morphology.Numeral, Agreement: morphology.Singular}
+)
+
+// matchUnknownToken adds a match for a token that is not in the lexicon. A word is taken as a name.
+func (parsed *sentence) matchUnknownToken(index int) {
+	stem, suffix := parsed.words[index], ""
+	lexeme := unknownLexeme
+	switch first, _ := utf8.DecodeRuneInString(stem); {
+	case parsed.isPunctuation(index):
+		lexeme = punctuationLexeme
+	case stem == "1" || stem == "१" || stem == "૧":
+		lexeme = numberOneLexeme
+	case unicode.IsDigit(first):
+		lexeme = numberLexeme
+	case parsed.from == indic.Gujarati:
+		if stem, suffix = parsed.fallback.SplitSuffix(stem); suffix != "" {
+			suffix = suffixMark + suffix
+		}
+	}
+	match := unit{start: index, end: index + 1, formAgreement: lexeme.Agreement}
+	match.Sense = morphology.Sense{Source: lexeme, Target: lexeme}
+	if lexeme != punctuationLexeme {
+		parsed.attachPostposition(&match, suffix)
+	}
+	if match.postpositions != nil {
+		if parsed.isSourceWord(index) {
+			stem = parsed.fallback.TranslateWord(stem)
+		}
+		target := *lexeme
+		target.Paradigm = morphology.NewInvariableParadigm(stem)
+		match.Target = &target
+	}
+	parsed.addMatch(match)
+}
+
+func (parsed *sentence) addMatch(match unit) {
+	if match.postpositions != nil {
+		match.formAgreement = match.formAgreement.Narrow(morphology.Oblique)
+	}
+	match.agreement = match.formAgreement
+	parsed.matches = append(parsed.matches, match)
+}

@@ -1,0 +1,184 @@
+package grammar
+
+import (
+	"slices"
+
+	"mitthu/server/internal/indic"
+	"mitthu/server/internal/morphology"
+)
+
+// parseNounPhrases links the clause's modifiers to their head nouns.
+func (parsed *sentence) parseNounPhrases(current *clause) {
+	for index := range current.units {
+		if current.units[index].isNominal() {
+			parsed.allowHonorificPlural(&current.units[index])
+			parsed.markVocative(current, index)
+			current.markConjoined(index)
+		}
+	}
+	for index := range current.units {
+		current.resolveDemonstrative(index)
+		modifier := &current.units[index]
+		if !modifier.isModifier() || modifier.controller != nil {
+			continue
+		}
+		head := current.findHead(index, modifier)
+		if modifier.controller = head; head == nil || head.tense != nil {
+			continue
+		}
+		isCardinal := modifier.is(morphology.Numeral) && !modifier.isGenitive() && modifier.agreement.Allows(morphology.Plural)
+		head.agreement = head.agreement.Narrow(modifier.getModifierAgreement())
+		if (isCardinal || modifier.hasTag(morphology.QuantifierTag)) && !head.hasTag(morphology.MassTag) && head.agreement.Allows(morphology.Plural) {
+			head.isQuantified = true
+			head.agreement &= morphology.Plural
+		}
+	}
+}
+
+// allowHonorificPlural lets a singular noun for a person take plural agreement, which for a woman is
+// the neuter plural in Gujarati.
+func (parsed *sentence) allowHonorificPlural(noun *unit) {
+	if !noun.isNoun() || !noun.hasTag(morphology.PersonTag) {
+		return
+	}
+	gender := noun.agreement.Project(morphology.Gender)
+	if parsed.from == indic.Gujarati {
+		gender |= morphology.Neuter
+	}
+	noun.agreement |= gender & morphology.Plural & morphology.ThirdPerson & noun.agreement.Project(morphology.Case)
+}
+
+// markVocative marks a person who is named before a comma at the start of a clause.
+func (parsed *sentence) markVocative(current *clause, index int) {
+	noun := &current.units[index]
+	noun.isVocative = noun.isNoun() && noun.hasTag(morphology.PersonTag) && parsed.getWord(noun.end) == "," &&
+		current.findFirst((*unit).isNominal) == noun
+}
+
+// markConjoined marks both nominals of "A and B".
+func (current *clause) markConjoined(index int) {
+	first := &current.units[index]
+	if first.postpositions != nil || index+2 >= len(current.units) || !current.units[index+1].hasTag(morphology.CoordinatingTag) {
+		return
+	}
+	for next := index + 2; next < len(current.units); next++ {
+		if second := &current.units[next]; !second.isModifier() {
+			if second.isNominal() {
+				first.isConjoined, second.isConjoined = true, true
+				first.controller = second
+			}
+			return
+		}
+	}
+}
+
+// findHead returns the noun, or the multi-word verb's noun, that the modifier at index modifies.
+func (current *clause) findHead(index int, modifier *unit) *unit {
+	agreement := modifier.getModifierAgreement()
+	for next := index + 1; next < len(current.units); next++ {
+		candidate := &current.units[next]
+		switch {
+		case candidate.isNoun():
+			if current.isCompoundModifier(next, modifier) {
+				continue
+			}
+			// Sources vary in the gender of a noun, so only an adjective needs to agree with its head.
+			if agreement.Allows(candidate.agreement) || !candidate.isGenitive() && !modifier.is(morphology.Adjective) {
+				return candidate
+			}
+			if !candidate.isGenitive() {
+				return nil
+			}
+		case candidate.isModifier(), current.isInsideNounPhrase(next):
+		case candidate.tense != nil && candidate.Source.HasGender() && agreement.Allows(candidate.Source.Agreement):
+			return candidate
+		default:
+			return nil
+		}
+	}
+	return nil
+}
+
+// isCompoundModifier reports whether the noun at index is the first part of a compound, such as
+// फ़ोन नंबर, whose last part is the head of modifier.
+func (current *clause) isCompoundModifier(index int, modifier *unit) bool {
+	noun := &current.units[index]
+	if noun.postpositions != nil || index+1 == len(current.units) || modifier.is(morphology.Numeral) {
+		return false
+	}
+	next, agreement := &current.units[index+1], modifier.getModifierAgreement()
+	if !next.is(morphology.Noun) || !agreement.Allows(next.agreement) {
+		return false
+	}
+	if !agreement.Allows(noun.agreement&morphology.Direct) && !noun.hasTag(morphology.TimeTag|morphology.PlaceTag) {
+		return true
+	}
+	isIndependent := noun.isAnimate() || noun.hasTag(morphology.TimeTag|morphology.UnitTag|morphology.PlaceTag) ||
+		next.isAnimate() || next.hasTag(morphology.TimeTag|morphology.PlaceTag)
+	return !isIndependent && next.postpositions == nil && next.hasTag(morphology.HeadTag)
+}
+
+// isInsideNounPhrase reports whether the unit at index can stand between a modifier and its head.
+func (current *clause) isInsideNounPhrase(index int) bool {
+	candidate := &current.units[index]
+	if candidate.hasTag(morphology.EmphaticTag) {
+		return true
+	}
+	isConnector := candidate.is(morphology.Adverb) && candidate.postpositions == nil ||
+		candidate.is(punctuation) || candidate.hasTag(morphology.CoordinatingTag)
+	return isConnector && index+1 < len(current.units) && current.units[index+1].is(morphology.Adjective)
+}
+
+// resolveDemonstrative rereads the pronoun at index as a determiner if it belongs to a following
+// noun: "that shop" rather than "he" and "shop".
+func (current *clause) resolveDemonstrative(index int) {
+	pronoun := &current.units[index]
+	if !pronoun.is(morphology.Pronoun) || pronoun.postpositions != nil {
+		return
+	}
+	determinerIndex := slices.IndexFunc(pronoun.alternatives, func(alternative unit) bool { return alternative.is(morphology.Determiner) })
+	if determinerIndex < 0 {
+		return
+	}
+	determiner := &pronoun.alternatives[determinerIndex]
+	head := current.findHead(index, determiner)
+	if predicate := current.findPredicateNoun(index); predicate != nil && (head == nil || head.isGenitive() || pronoun.isAnimate() && predicate.isAnimate()) {
+		head = predicate
+	} else if head == nil || !head.is(morphology.Noun) || current.units[index+1].is(morphology.Pronoun) ||
+		pronoun.isAnimate() && !current.hasOtherSubject(pronoun, head) {
+		return
+	}
+	if determiner.agreement.Allows(head.agreement) {
+		pronoun.swapReading(determinerIndex)
+		pronoun.controller = head
+		head.agreement &= pronoun.agreement
+	}
+}
+
+// findPredicateNoun returns the noun before the copula if it is the only unmarked noun after index.
+func (current *clause) findPredicateNoun(index int) *unit {
+	if current.verb == nil || !current.verb.hasConstruction(copulaTag) {
+		return nil
+	}
+	last := &current.units[len(current.units)-2]
+	first := current.findFirst(func(candidate *unit) bool {
+		return candidate.start > current.units[index].start && candidate.isUnmarkedArgument()
+	})
+	if first != last || !last.is(morphology.Noun) {
+		return nil
+	}
+	return last
+}
+
+// hasOtherSubject reports whether the clause has a subject even if pronoun modifies head.
+func (current *clause) hasOtherSubject(pronoun, head *unit) bool {
+	verb := current.verb
+	if verb == nil || verb.hasConstruction(imperativeTag) || verb.hasMarkedSubject(verb.Source) || head.isAnimate() && head.postpositions == nil {
+		return true
+	}
+	isIntransitive := !verb.Source.HasTag(morphology.ErgativeTag|morphology.MotionTag) && !verb.Target.HasTag(morphology.ErgativeTag)
+	return current.findFirst(func(candidate *unit) bool {
+		isPossibleSubject := candidate.isAnimate() || isIntransitive && !candidate.hasTag(morphology.TimeTag|morphology.UnitTag)
+		return candidate != pronoun && candidate.isUnmarkedArgument() && isPossibleSubject && verb.agreement.Allows(candidate.agreement)
+	}) != nil
+}

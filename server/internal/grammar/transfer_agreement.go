@@ -1,0 +1,195 @@
+package grammar
+
+import (
+	"mitthu/server/internal/indic"
+	"mitthu/server/internal/morphology"
+)
+
+// transferAgreement sets the target form of the clause's nominals, then of the words they control.
+func (parsed *sentence) transferAgreement(current *clause) {
+	for index := range current.units {
+		switch head := &current.units[index]; {
+		case head.is(morphology.Pronoun):
+			parsed.transferPronoun(head)
+		case head.isNoun():
+			parsed.transferNoun(head)
+		case head.tense != nil && head.Target.HasGender():
+			head.targetConcord = resolve(head.Target.Agreement)
+		case head.tense != nil:
+			head.targetConcord = parsed.mapAgreement(morphology.AnyAgreement)
+		}
+	}
+	for index := range current.units {
+		dependent := &current.units[index]
+		concord := parsed.mapAgreement(dependent.getModifierAgreement())
+		if dependent.controller != nil {
+			concord = dependent.controller.targetConcord
+		}
+		dependent.postpositionForm = concord
+		switch {
+		case dependent == current.verb:
+			dependent.targetForm = parsed.findVerbConcord(current)
+		case dependent.isNominal():
+		case dependent.postpositions != nil:
+			dependent.targetForm = ignoreCase(parsed.mapAgreement(dependent.agreement)) & morphology.Oblique
+		default:
+			dependent.targetForm = concord
+		}
+	}
+}
+
+func (parsed *sentence) transferPronoun(pronoun *unit) {
+	agreement := pronoun.Target.Agreement.Narrow(pronoun.agreement.Resolve(morphology.Number))
+	gender := pronoun.agreement.Resolve(morphology.Gender)
+	switch {
+	case parsed.from == indic.Gujarati && gender == morphology.Neuter:
+		gender = morphology.Masculine
+	case parsed.from == indic.Hindi && gender == morphology.Feminine && agreement.Requires(morphology.Plural),
+		parsed.from == indic.Hindi && gender == morphology.Masculine && agreement.Requires(morphology.Singular) && !pronoun.isAnimate():
+		gender = morphology.Neuter
+	}
+	pronoun.targetForm = resolve(agreement & gender)
+	pronoun.targetConcord = pronoun.targetForm
+}
+
+func (parsed *sentence) transferNoun(noun *unit) {
+	target := noun.Target
+	agreement, formAgreement, grammaticalCase := noun.agreement, noun.formAgreement, morphology.Oblique
+	if noun.postpositions == nil {
+		agreement = agreement.Narrow(morphology.Direct)
+		formAgreement = formAgreement.Narrow(agreement.Project(morphology.Case))
+	}
+	if noun.targetPostposition == nil && !(noun.isConjoined && noun.controller != nil && noun.controller.postpositions != nil) {
+		grammaticalCase = morphology.Direct
+	}
+
+	gender, concordNumber := target.Agreement.Resolve(morphology.Gender), agreement.Resolve(morphology.Number)
+	formNumber := concordNumber
+	switch {
+	case target.HasTag(morphology.PluralTag):
+		formNumber, concordNumber = morphology.Plural, morphology.Plural
+	case noun.hasTag(morphology.PersonTag) && !noun.isQuantified && formAgreement.Allows(morphology.Singular):
+		formNumber = morphology.Singular
+		isGujaratiFeminine := parsed.from == indic.Hindi && gender == morphology.Feminine
+		if noun.hasTag(morphology.HonorificTag) && agreement.Allows(morphology.Plural) && !isGujaratiFeminine {
+			concordNumber = morphology.Plural
+		}
+		if isGujaratiFeminine && concordNumber == morphology.Plural {
+			gender = morphology.Neuter
+		}
+	case target.HasTag(morphology.MassTag), noun.hasTag(morphology.PluralTag) && !noun.isAnimate() && !noun.isQuantified:
+		formNumber, concordNumber = morphology.Singular, morphology.Singular
+	case noun.isQuantified && parsed.omitsPluralAfterNumeral(noun, grammaticalCase):
+		formNumber = morphology.Singular
+	}
+
+	noun.targetForm = formNumber & grammaticalCase
+	noun.targetConcord = 0
+	if target.HasGender() {
+		noun.targetConcord = gender & concordNumber & morphology.ThirdPerson & grammaticalCase
+	}
+}
+
+// omitsPluralAfterNumeral reports whether a counted noun keeps its singular form: બે ટિકિટ, दो दिन से.
+func (parsed *sentence) omitsPluralAfterNumeral(noun *unit, grammaticalCase morphology.Agreement) bool {
+	if parsed.from == indic.Gujarati {
+		return noun.hasTag(morphology.UnitTag|morphology.TimeTag) && grammaticalCase == morphology.Oblique ||
+			noun.hasTag(morphology.UnitTag) && noun.Target.Agreement.Requires(morphology.Feminine)
+	}
+	paradigm := noun.Target.Paradigm
+	singular := indic.FoldWord(paradigm.Inflect(morphology.Base, morphology.Singular&grammaticalCase))
+	return !noun.hasTag(morphology.PersonTag) && paradigm.FindAgreement(singular, morphology.Base).Allows(morphology.Plural)
+}
+
+// findVerbConcord returns the target agreement of the clause's finite verb.
+func (parsed *sentence) findVerbConcord(current *clause) morphology.Agreement {
+	verb, subject := current.verb, current.subject
+	agreesWithObject := verb.hasMarkedSubject(verb.Target)
+	switch {
+	case subject != nil && !agreesWithObject:
+		return parsed.getSubjectConcord(subject)
+	case verb.hasConstruction(imperativeTag):
+		return parsed.mapImperative(verb.agreement)
+	case !agreesWithObject && !verb.agreement.Allows(morphology.ThirdPerson):
+	case verb.Target.HasGender() && (agreesWithObject || !verb.Target.HasTag(morphology.ErgativeTag) || verb.auxiliaries != nil):
+		return verb.targetConcord
+	case current.object != nil && (agreesWithObject || !verb.Source.HasTag(morphology.ErgativeTag)):
+		return ignoreCase(current.object.targetConcord) & morphology.Direct
+	case agreesWithObject && parsed.from == indic.Hindi && verb.hasConstruction(perfectiveTag):
+		if object := current.findMarkedDirectObject(); object != nil {
+			return ignoreCase(object.targetConcord).Project(morphology.Gender) & object.targetConcord.Project(morphology.Number) & morphology.ThirdPerson & morphology.Direct
+		}
+	case agreesWithObject && (current.findMarkedDirectObject() != nil || !verb.hasMarkedSubject(verb.Source)):
+		return parsed.mapAgreement(morphology.AnyAgreement)
+	}
+	if verb.Source.HasGender() && verb.agreement.Allows(verb.Source.Agreement&morphology.ThirdPerson) {
+		return parsed.mapAgreement(morphology.AnyAgreement)
+	}
+	return parsed.mapAgreement(verb.agreement)
+}
+
+// getSubjectConcord makes conjoined people plural. Conjoined things agree with the nearest one.
+func (parsed *sentence) getSubjectConcord(subject *unit) morphology.Agreement {
+	concord := ignoreCase(subject.targetConcord) & morphology.Direct
+	second := subject.controller
+	if !subject.isConjoined || second == nil {
+		return concord
+	}
+	if !subject.isAnimate() && !second.isAnimate() {
+		return ignoreCase(second.targetConcord) & morphology.Direct
+	}
+	gender := morphology.Masculine
+	if (concord | second.targetConcord).Requires(morphology.Feminine) {
+		gender = morphology.Feminine
+	}
+	return gender & morphology.Plural & concord.Resolve(morphology.Person) & morphology.Direct
+}
+
+// findMarkedDirectObject returns a direct object with the dative marker. A Gujarati perfective
+// agrees with it, and a Hindi one does not: તેણે સીતાને જોઈ, उसने सीता को देखा.
+func (current *clause) findMarkedDirectObject() *unit {
+	if current.verb.hasTag(morphology.DitransitiveTag) {
+		return nil
+	}
+	return current.findFirst(func(candidate *unit) bool {
+		return candidate != current.subject && candidate.isNominal() && !candidate.hasTag(morphology.TimeTag) &&
+			candidate.getSourcePostposition().isCase(morphology.DativeCase)
+	})
+}
+
+// mapAgreement converts the agreement of a source word that has no controller. The Hindi default,
+// masculine singular, corresponds to the Gujarati neuter.
+func (parsed *sentence) mapAgreement(source morphology.Agreement) morphology.Agreement {
+	resolved := resolve(source)
+	gender, rest := resolved.Project(morphology.Gender), resolved.Project(morphology.Number)&resolved.Project(morphology.Person)
+	switch {
+	case parsed.from == indic.Hindi && resolved.Requires(morphology.Masculine&morphology.Singular&morphology.ThirdPerson):
+		gender = morphology.Neuter
+	case parsed.from == indic.Gujarati && gender == morphology.Neuter:
+		gender = morphology.Masculine
+	}
+	if parsed.from == indic.Gujarati && resolved.Requires(morphology.SecondPerson) {
+		rest = parsed.mapImperative(resolved)
+	}
+	return gender & rest & morphology.Direct
+}
+
+// mapImperative carries politeness over: Hindi has three grades of address, and Gujarati has two.
+func (parsed *sentence) mapImperative(source morphology.Agreement) morphology.Agreement {
+	isPolite := source.Allows(morphology.Plural)
+	switch {
+	case parsed.from == indic.Hindi && !isPolite:
+		return morphology.SecondPerson & morphology.Singular
+	case parsed.from == indic.Gujarati && isPolite:
+		return morphology.ThirdPerson & morphology.Plural
+	}
+	return morphology.SecondPerson & morphology.Plural
+}
+
+// resolve returns the least marked combination in agreement.
+func resolve(agreement morphology.Agreement) morphology.Agreement {
+	for _, feature := range []morphology.Feature{morphology.Case, morphology.Person, morphology.Number, morphology.Gender} {
+		agreement &= agreement.Resolve(feature)
+	}
+	return agreement
+}

@@ -1,0 +1,131 @@
+package grammar
+
+import (
+	"slices"
+
+	"mitthu/server/internal/indic"
+	"mitthu/server/internal/morphology"
+)
+
+// hindiReflexive is the lemma whose genitive is अपना.
+const hindiReflexive = "ख़ुद"
+
+// transfer sets the target postposition and form of every unit from the current senses.
+func (parsed *sentence) transfer() {
+	for clauseIndex := range parsed.clauses {
+		current := &parsed.clauses[clauseIndex]
+		for index := range current.units {
+			parsed.selectPostposition(current, index)
+			parsed.transferReflexive(current, &current.units[index])
+			parsed.transferObjectMarker(current, index)
+		}
+		parsed.transferSubjectCase(current)
+		parsed.transferAgreement(current)
+	}
+}
+
+func (parsed *sentence) selectPostposition(current *clause, index int) {
+	host := &current.units[index]
+	matches := host.postpositions
+	if matches == nil && host.is(morphology.Noun) && host != current.subject && !host.isQuantified && len(parsed.units) > 1 {
+		matches = parsed.postpositions.matches.Values()
+	}
+	host.targetPostposition = nil
+	for _, match := range matches {
+		rule := match.rule
+		if parsed.allowsHost(rule, host) && (len(rule.context) == 0 || parsed.measureCueProximity(current.offset+index, rule.context) > 0) {
+			host.targetPostposition = rule.target
+			return
+		}
+	}
+}
+
+// transferSubjectCase gives the subject the case that the target verb requires.
+func (parsed *sentence) transferSubjectCase(current *clause) {
+	subject, verb := current.subject, current.verb
+	if subject == nil || current.isSubjectInherited {
+		return
+	}
+	hasObligative := subject.Target.Paradigm.Inflect(morphology.ObligativeCase, morphology.AnyAgreement) != ""
+	var subjectCase morphology.Category
+	switch {
+	case verb.hasConstruction(obligationTag|experiencerTag) && hasObligative:
+		subjectCase = morphology.ObligativeCase
+	case verb.hasConstruction(obligationTag) && parsed.from == indic.Hindi:
+		subjectCase = morphology.ErgativeCase
+	case verb.hasConstruction(obligationTag | experiencerTag):
+		subjectCase = morphology.DativeCase
+	case verb.hasMarkedSubject(verb.Target), isErgative(subject) && !verb.hasConstruction(perfectiveTag):
+		subjectCase = morphology.ErgativeCase
+	}
+	if subject.isConjoined && subject.controller != nil {
+		subject = subject.controller
+	}
+	subject.targetPostposition = parsed.postpositions.targetsByCase[subjectCase]
+}
+
+// transferObjectMarker replaces the postposition that the verb at verbIndex governs: उससे पूछो, તેને પૂછો.
+func (parsed *sentence) transferObjectMarker(current *clause, verbIndex int) {
+	verb := &current.units[verbIndex]
+	target := parsed.postpositions.targetsByName[verb.Target.ObjectMarker]
+	if verb.Source.ObjectMarker == "" || verb.Target.ObjectMarker == "" || target == nil {
+		return
+	}
+	// With no agent, the dative of an intransitive verb is a recipient: મને પૈસા મળ્યા.
+	hasAgent := verb != current.verb || verb.hasTag(morphology.ErgativeTag) || verb.hasConstruction(imperativeTag|obligationTag|experiencerTag) ||
+		current.subject != nil && current.subject.isAnimate() && !current.isSubjectInherited || !verb.agreement.Allows(morphology.ThirdPerson)
+	if !hasAgent {
+		return
+	}
+	for index := range slices.Backward(current.units[:verbIndex]) {
+		object := &current.units[index]
+		if object.tense != nil {
+			return
+		}
+		source := object.getSourcePostposition()
+		if source == nil || source.name != verb.Source.ObjectMarker || object == current.subject || !object.isNominal() || object.hasTag(morphology.TimeTag) {
+			continue
+		}
+		if source.isAgreeing && object.controller != verb {
+			continue
+		}
+		object.targetPostposition, object.controller = target, verb
+		return
+	}
+}
+
+// transferReflexive converts between the Hindi reflexive possessive अपना, which serves every person,
+// and the ordinary possessive that Gujarati uses in the first and second person.
+func (parsed *sentence) transferReflexive(current *clause, possessor *unit) {
+	source := possessor.getSourcePostposition()
+	if !possessor.is(morphology.Pronoun) || source == nil || source.marker != morphology.GenitiveCase || current.verb == nil {
+		return
+	}
+	antecedent := parsed.findAntecedent(current)
+	switch {
+	case antecedent == nil || current.subject != nil && current.subject.start > possessor.start:
+	case parsed.from == indic.Hindi && possessor.hasTag(morphology.ReflexiveTag) && !antecedent.Agreement.Allows(morphology.ThirdPerson):
+		possessor.Target = antecedent
+	case parsed.from == indic.Gujarati && possessor.Source.Key == antecedent.Key:
+		possessor.Target = parsed.target.FindHeadword(hindiReflexive, morphology.Pronoun).Lexeme
+	}
+}
+
+// findAntecedent returns the Gujarati pronoun for the clause's subject, or nil if that is a noun.
+func (parsed *sentence) findAntecedent(current *clause) *morphology.Lexeme {
+	const gujaratiAddressee = "તમે"
+	gujarati := parsed.source
+	if parsed.from == indic.Hindi {
+		gujarati = parsed.target
+	}
+	switch subject := current.subject; {
+	case subject == nil && current.verb.hasConstruction(imperativeTag):
+		return gujarati.FindHeadword(gujaratiAddressee, morphology.Pronoun).Lexeme
+	case subject == nil || !subject.is(morphology.Pronoun):
+		return nil
+	case parsed.from == indic.Hindi:
+		return subject.Target
+	default:
+		return subject.Source
+	}
+}
