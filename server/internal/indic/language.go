@@ -12,6 +12,9 @@ const (
 	Gujarati Language = "gu"
 )
 
+// Languages lists the supported languages.
+var Languages = [...]Language{Hindi, Gujarati}
+
 // The two Unicode blocks have the same size and layout.
 const (
 	devanagariBlockStart = '\u0900'

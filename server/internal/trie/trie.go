@@ -33,6 +33,16 @@ func (trie *Trie) HasChildren(node Node) bool {
 	return trie.childOffsets[node] < trie.childOffsets[node+1]
 }
 
+// GetChildren returns the range [start, end) of the children of node, which are sorted by label.
+func (trie *Trie) GetChildren(node Node) (start, end Node) {
+	return trie.childOffsets[node], trie.childOffsets[node+1]
+}
+
+// GetLabel returns the last label of the sequence of node.
+func (trie *Trie) GetLabel(node Node) uint32 {
+	return trie.labels[node]
+}
+
 // FindChild returns the node that extends parent by label, or Root if there is none.
 func (trie *Trie) FindChild(parent Node, label uint32) Node {
 	start := trie.childOffsets[parent]

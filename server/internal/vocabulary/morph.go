@@ -96,7 +96,7 @@ func TerminateSentence(morphs []Morph) []Morph {
 		return morphs
 	}
 	last := morphs[len(morphs)-1]
-	if last.ID >= FullStop && last.ID <= otherPunctuation {
+	if IsPunctuation(last.ID) {
 		return morphs
 	}
 	return append(morphs, Morph{ID: FullStop, WordIndex: last.WordIndex + 1})

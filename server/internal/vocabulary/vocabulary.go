@@ -40,6 +40,11 @@ func IsPlaceholder(id ID) bool {
 	return id >= FullStop && id < Hyphen
 }
 
+// IsPunctuation reports whether id is a punctuation mark.
+func IsPunctuation(id ID) bool {
+	return id >= FullStop && id <= otherPunctuation || id == Hyphen
+}
+
 // IsSuffix reports whether id is a Gujarati case suffix.
 func IsSuffix(id ID) bool {
 	return id >= firstSuffixID && id < FirstWordID

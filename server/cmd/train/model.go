@@ -1,0 +1,34 @@
+package main
+
+import (
+	"flag"
+	"slices"
+	"strings"
+
+	"github.com/schollz/progressbar/v3"
+
+	"mitthu/server/internal/training"
+)
+
+// runModel trains the statistics files.
+func runModel(arguments []string) error {
+	paths, err := parseDirectories(flag.NewFlagSet("model", flag.ExitOnError), arguments)
+	if err != nil {
+		return err
+	}
+	progress := progressbar.Default(training.StageCount+1, "Reading the corpus")
+	data, err := training.ReadCorpus(paths.corpus, paths.data)
+	if err != nil {
+		return err
+	}
+	negators := strings.Fields("नहीं नही न ना मत નથી નહીં નહિ નહી નહિં ન ના નહોતો નહોતી નહોતું નહોતા નહોતાં")
+	isNegation := func(word string) bool { return slices.Contains(negators, word) }
+	model := training.TrainModel(data, isNegation, func(stageName string) {
+		progress.Describe(stageName)
+		_ = progress.Add(1) // A display error does not affect training.
+	})
+	if err := model.Write(paths.model); err != nil {
+		return err
+	}
+	return progress.Finish()
+}

@@ -1,0 +1,110 @@
+package builtin
+
+import (
+	"strings"
+
+	"mitthu/server/internal/indic"
+	"mitthu/server/internal/vocabulary"
+)
+
+var fullStops = map[indic.Language]string{indic.Hindi: "।", indic.Gujarati: "."}
+
+// renderer joins target words into text. Pass-through tokens keep their source text and spacing.
+type renderer struct {
+	sentence *sourceSentence
+	to       indic.Language
+	text     strings.Builder
+	// separator is written before the next translated word.
+	separator string
+}
+
+func renderSegments(sentence *sourceSentence, segments []segment, to indic.Language) string {
+	renderer := &renderer{sentence: sentence, to: to}
+	pending := listPassThroughIndexes(sentence)
+	for _, segment := range segments {
+		hasPending := func() bool { return len(pending) > 0 && pending[0] < segment.End }
+		for _, word := range segment.Words {
+			if hasPending() && strings.HasPrefix(word, sentence.foldedWords[pending[0]]) {
+				renderer.writePassThrough(pending[0], word[len(sentence.foldedWords[pending[0]]):])
+				pending = pending[1:]
+			} else {
+				renderer.writeWord(word)
+			}
+		}
+		// A pass-through token is never lost, whatever the candidate that covers it.
+		for ; hasPending(); pending = pending[1:] {
+			renderer.writePassThrough(pending[0], "")
+		}
+	}
+	return sentence.spaces[0] + renderer.text.String() + sentence.spaces[len(sentence.words)]
+}
+
+// listPassThroughIndexes omits the tokens that a glossary term replaces.
+func listPassThroughIndexes(sentence *sourceSentence) []int {
+	var indexes []int
+	matches := sentence.glossaryMatches
+	for index := 0; index < len(sentence.words); index++ {
+		if len(matches) > 0 && matches[0].Start == index {
+			index, matches = matches[0].End-1, matches[1:]
+		} else if sentence.isPassThrough(index) {
+			indexes = append(indexes, index)
+		}
+	}
+	return indexes
+}
+
+func (renderer *renderer) writeWord(word string) {
+	if word == "-" {
+		renderer.text.WriteString(word)
+		renderer.separator = ""
+		return
+	}
+	renderer.text.WriteString(renderer.separator)
+	renderer.text.WriteString(word)
+	renderer.separator = " "
+}
+
+// writePassThrough writes the source word at wordIndex, followed by a case suffix or "".
+func (renderer *renderer) writePassThrough(wordIndex int, suffix string) {
+	sentence := renderer.sentence
+	if renderer.text.Len() > 0 {
+		space := sentence.spaces[wordIndex]
+		if wordIndex == 0 {
+			space = " "
+		} else if sentence.words[wordIndex].Kind == indic.FullStop {
+			space = ""
+		}
+		renderer.text.WriteString(space)
+	}
+	renderer.text.WriteString(renderer.convertToken(wordIndex))
+	renderer.text.WriteString(suffix)
+
+	renderer.separator = sentence.spaces[wordIndex+1]
+	isLast := wordIndex+1 == len(sentence.words)
+	if suffix != "" || isLast || vocabulary.IsSuffix(sentence.ids[sentence.morphOffsets[wordIndex+1]]) {
+		renderer.separator = " "
+	}
+}
+
+func (renderer *renderer) convertToken(wordIndex int) string {
+	switch token := renderer.sentence.words[wordIndex]; token.Kind {
+	case indic.Number:
+		return indic.Transliterate(token.Text, renderer.to)
+	case indic.FullStop:
+		return fullStops[renderer.to]
+	default:
+		return token.Text
+	}
+}
+
+// renderUntranslated returns a sentence that has nothing to translate, with only its digits converted.
+func renderUntranslated(tokens []indic.Token, to indic.Language) string {
+	var text strings.Builder
+	for _, token := range tokens {
+		if token.Kind == indic.Number {
+			token.Text = indic.Transliterate(token.Text, to)
+		}
+		text.WriteString(token.Text)
+	}
+	return text.String()
+}
