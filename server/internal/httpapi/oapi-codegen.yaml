@@ -1,0 +1,8 @@
+package: httpapi
+output: api.gen.go
+generate:
+  models: true
+  fiber-v3-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
