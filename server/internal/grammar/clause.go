@@ -141,6 +141,8 @@ func (current *clause) scoreSubject(index int) int {
 		return impossibleSubjectScore
 	case candidate.isParticipant():
 		return participantScore
+	case !candidate.isAnimate() && candidate.isNoun() && current.isNonfiniteArgument(index):
+		return impossibleSubjectScore
 	case verb.hasConstruction(imperativeTag), !candidate.isConjoined && !verb.agreement.Allows(candidate.agreement&morphology.Direct):
 		return impossibleSubjectScore
 	case candidate.hasTag(morphology.TimeTag | morphology.UnitTag):
@@ -153,20 +155,29 @@ func (current *clause) scoreSubject(index int) int {
 	case candidate.is(morphology.Pronoun):
 		score = pronounScore
 	case candidate.hasTag(morphology.PlaceTag) && verb.hasTag(morphology.MotionTag):
+		if verb.hasTag(morphology.DerivedTag) {
+			return impossibleSubjectScore
+		}
 		score = destinationScore
 	}
-	if next := &current.units[index+1]; candidate.isNoun() && next.isNoun() && candidate.isAnimate() == next.isAnimate() && !candidate.isAnimate() {
+	if next := &current.units[index+1]; candidate.isNoun() && next.isNoun() && !candidate.isAnimate() && !next.isAnimate() {
 		score += compoundModifierScore
 	}
 	return score
 }
 
+// isNonfiniteArgument reports whether the noun at index belongs to a nonfinite verb that follows it.
+func (current *clause) isNonfiniteArgument(index int) bool {
+	next := &current.units[index+1]
+	if next == current.verb || next.tense == nil {
+		return false
+	}
+	return next.hasTag(morphology.ErgativeTag|morphology.MotionTag) || current.findObject(len(current.units)-1) != nil
+}
+
 // findObject returns the unmarked object of the verb at verbIndex, or nil.
 func (current *clause) findObject(verbIndex int) *unit {
 	verb := &current.units[verbIndex]
-	if verb.headword != nil && verb.hasTag(morphology.MotionTag) {
-		return nil
-	}
 	var measure *unit
 	for index := range slices.Backward(current.units[:verbIndex]) {
 		candidate := &current.units[index]
@@ -174,6 +185,7 @@ func (current *clause) findObject(verbIndex int) *unit {
 		case candidate.tense != nil && !candidate.hasConstruction(attributiveTag):
 			return measure
 		case candidate == current.subject || !candidate.isUnmarkedArgument():
+		case candidate.hasTag(morphology.PlaceTag) && verb.hasTag(morphology.MotionTag):
 		case !candidate.hasTag(morphology.TimeTag | morphology.UnitTag):
 			return candidate
 		case measure == nil && verb.agreement.Allows(candidate.agreement&morphology.Direct):

@@ -19,11 +19,14 @@ const (
 	experiencerTag                              // Like obligationTag, but Gujarati nouns are dative.
 	copulaTag                                   // Links the subject to a predicate.
 	imperativeTag                               // The implied subject is the addressee.
+	hortativeTag                                // A plural form with no subject is in the first person.
+	separableTag                                // An auxiliary that takes the negator directly: जाना नहीं चाहता.
+	stativeTag                                  // An auxiliary that describes a state.
 	pastTag                                     // Past time reference.
 	futureTag                                   // Future time reference.
 	nonfiniteTag                                // Does not end a clause.
 	attributiveTag                              // Modifies the following noun, and applies only before one.
-	finalTag                                    // Applies only at the end of a clause of several words.
+	finalTag                                    // Applies only at the end of a clause.
 	medialTag                                   // Never applies at the end of a clause.
 )
 
@@ -31,7 +34,7 @@ var constructionTagsByName = map[string]constructionTags{
 	"perfective": perfectiveTag, "transitive": transitiveTag, "obligation": obligationTag,
 	"experiencer": experiencerTag, "copula": copulaTag, "imperative": imperativeTag, "past": pastTag,
 	"future": futureTag, "nonfinite": nonfiniteTag, "attributive": attributiveTag, "final": finalTag,
-	"medial": medialTag,
+	"medial": medialTag, "separable": separableTag, "stative": stativeTag, "hortative": hortativeTag,
 }
 
 // construction is a row of the auxiliary or tense table.
@@ -39,6 +42,8 @@ type construction struct {
 	source, target verbPattern
 	tags           constructionTags
 	context        []string
+	// rank is the position in the table. Of two equally good matches, the earlier one wins.
+	rank int
 }
 
 // constructionTable groups constructions by the category that they require of the source verb.
@@ -63,9 +68,10 @@ type slot struct {
 }
 
 func (rules *direction) loadConstructions(files fs.FS, path string) (constructionTable, error) {
-	constructions := constructionTable{}
+	constructions, rank := constructionTable{}, 0
 	err := rules.readRules(files, path, func(row table.Row, source, target string) (err error) {
-		rule := &construction{context: parseCues(row.Get("context"))}
+		rank++
+		rule := &construction{context: parseCues(row.Get("context")), rank: rank}
 		if rule.source, err = parseVerbPattern(source, rules.source); err != nil {
 			return err
 		}

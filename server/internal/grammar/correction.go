@@ -70,12 +70,8 @@ func (parsed *sentence) adoptChosenNoun(noun *unit, output []Segment) bool {
 // findTargetNoun returns the noun that word is a form of, with or without a case suffix, or nil.
 // It returns expected if that is among the possibilities.
 func (parsed *sentence) findTargetNoun(word string, expected *morphology.Lexeme) *morphology.Lexeme {
-	readings := parsed.target.FindReadings(word)
-	for stem := range indic.ListSuffixSplits(word) {
-		readings = append(slices.Clip(readings), parsed.target.FindReadings(stem)...)
-	}
 	var found *morphology.Lexeme
-	for _, reading := range readings {
+	for _, reading := range findStemReadings(parsed.target, word) {
 		if reading.Key == expected.Key {
 			return expected
 		}

@@ -2,7 +2,9 @@ package grammar
 
 import (
 	"cmp"
+	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"mitthu/server/internal/indic"
 	"mitthu/server/internal/morphology"
@@ -24,7 +26,8 @@ func (parsed *sentence) generateWords(current *unit) []string {
 	for _, word := range remaining {
 		inflected := word.Inflect(morphology.Base, postpositionForm)
 		if suffix, isSuffix := strings.CutPrefix(inflected, suffixMark); isSuffix {
-			text = indic.JoinSuffix(text, suffix)
+			_, firstSize := utf8.DecodeRuneInString(suffix)
+			text = indic.JoinSuffix(text, suffix[:firstSize]) + suffix[firstSize:]
 		} else {
 			text += " " + inflected
 		}
@@ -54,10 +57,10 @@ func (parsed *sentence) fuseMarker(host *unit, form, postpositionForm morphology
 }
 
 func generateVerbGroup(verb *unit, form morphology.Agreement) []string {
-	// In Hindi, only the last word of a group shows the feminine plural: जा रही थीं.
+	// In Hindi, only the last word of a finite group shows the feminine plural: जा रही थीं.
 	innerForm := form
 	if form.Requires(morphology.Feminine) {
-		innerForm = morphology.Feminine & morphology.Singular
+		innerForm = morphology.Feminine & morphology.Singular & form.Project(morphology.Person)
 	}
 	if !verb.isFiniteVerb() {
 		form = innerForm
@@ -67,33 +70,44 @@ func generateVerbGroup(verb *unit, form morphology.Agreement) []string {
 	for _, infix := range verb.infixes {
 		words = append(words, strings.Fields(infix.Lemma)...)
 	}
-	tenseSlots := verb.tense.target.slots
-	if tenseSlots[0].isNegator {
-		words = append(words, tenseSlots[0].generateWord(nil, form))
-		tenseSlots = tenseSlots[1:]
-	}
-
-	openVerb, particle := verb.Target.Paradigm, verb.particle
+	// negatorIndex is where a negator that starts the tense pattern goes.
+	openVerb, particle, negatorIndex := verb.Target.Paradigm, verb.particle, len(words)
 	appendSlot := func(current slot, agreement morphology.Agreement) {
 		words = append(words, current.generateWord(openVerb, agreement))
 		if particle != nil {
 			words, particle = append(words, particle.Lemma), nil
+			negatorIndex = len(words)
 		}
 	}
 	for _, auxiliary := range verb.auxiliaries {
 		for _, current := range auxiliary.target.slots {
 			appendSlot(current, innerForm)
 		}
-		if auxiliary.target.auxiliary != nil {
-			openVerb = auxiliary.target.auxiliary
+		openVerb = auxiliary.target.auxiliary
+		if auxiliary.tags&separableTag != 0 {
+			negatorIndex = len(words)
 		}
 	}
-	for index, current := range tenseSlots {
-		if index < len(tenseSlots)-1 && !tenseSlots[index+1].isNegator && current.category != "subjunctive" {
-			appendSlot(current, innerForm)
-		} else {
+	slots := verb.tense.target.slots
+	for index, current := range slots {
+		switch {
+		case index == 0 && current.isNegator:
+		case index == len(slots)-1:
 			appendSlot(current, form)
+		default:
+			appendSlot(current, innerForm)
 		}
+	}
+	if slots[0].isNegator {
+		words = slices.Insert(words, negatorIndex, slots[0].generateWord(nil, form))
+	}
+	return joinHyphens(words)
+}
+
+// joinHyphens makes one word of a reduplication such as चलते-चलते.
+func joinHyphens(words []string) []string {
+	if index := slices.Index(words, hyphen); index > 0 {
+		return slices.Replace(words, index-1, index+2, strings.Join(words[index-1:index+2], ""))
 	}
 	return words
 }

@@ -30,7 +30,7 @@ func newVerbCursor(start, end int, headword *morphology.Headword) verbCursor {
 // matchSimpleVerbs adds a match for each verb group at start whose main verb is a single word.
 func (parsed *sentence) matchSimpleVerbs(start int) {
 	verbIndex := start
-	if findNegator(parsed.getReadings(start)) != nil {
+	if findNegator(parsed.getReadings(start)) != nil || parsed.findCircumpositions(start) != nil {
 		verbIndex++
 	}
 	parsed.matchTenses(newVerbCursor(start, start, nil), nil, "")
@@ -94,8 +94,10 @@ func (parsed *sentence) matchTenses(cursor verbCursor, paradigm morphology.Parad
 		if !parsed.matchSlots(&next, tense, paradigm) {
 			continue
 		}
-		parsed.consumeTrailingNegator(&next)
-		if next.negator != tense.source.negator || !parsed.allowsPosition(tense, next.start, next.end) {
+		if tense.source.negator != "" {
+			parsed.consumeTrailingNegator(&next)
+		}
+		if next.negator != tense.source.negator || !parsed.allowsPosition(tense, next.end, next.agreement) {
 			continue
 		}
 		next.tense = tense
@@ -121,10 +123,11 @@ func (parsed *sentence) matchSlots(cursor *verbCursor, rule *construction, openV
 		for agreement == 0 && parsed.skipInterruption(cursor) {
 			agreement = slot.paradigm.FindAgreement(parsed.getWord(cursor.end), slot.category)
 		}
-		if slot.agreement == 0 {
-			cursor.agreement &= agreement
-		} else if !agreement.Allows(slot.agreement) {
+		if slot.agreement != 0 && !agreement.Allows(slot.agreement) {
 			return false
+		}
+		if slot.agreement == 0 || rule.source.auxiliary == nil && rule.tags&nonfiniteTag == 0 {
+			cursor.agreement &= agreement
 		}
 		if cursor.agreement == 0 {
 			return false
@@ -164,14 +167,14 @@ func (parsed *sentence) consumeTrailingNegator(cursor *verbCursor) {
 	}
 }
 
-func (parsed *sentence) allowsPosition(tense *construction, start, end int) bool {
+func (parsed *sentence) allowsPosition(tense *construction, end int, agreement morphology.Agreement) bool {
 	switch {
 	case tense.tags&finalTag != 0:
-		return parsed.isClauseBoundary(end) && (start > 0 || !parsed.isPunctuation(1))
+		return parsed.isClauseBoundary(end)
 	case tense.tags&medialTag != 0:
 		return !parsed.isClauseBoundary(end)
 	case tense.tags&attributiveTag != 0:
-		return parsed.isNounPhraseStart(end)
+		return parsed.isNounPhraseStart(end, agreement)
 	}
 	return true
 }

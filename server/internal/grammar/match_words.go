@@ -2,6 +2,7 @@ package grammar
 
 import (
 	"slices"
+	"strings"
 	"unicode"
 	"unicode/utf8"
 
@@ -11,16 +12,20 @@ import (
 
 // matchWords adds a match for each lexicon entry, other than a verb, that starts at start.
 func (parsed *sentence) matchWords(start int) {
+	first := start
+	if parsed.findCircumpositions(start) != nil {
+		first++
+	}
 	node := &parsed.source.Readings
-	for index := start; index < len(parsed.words) && node != nil; index++ {
+	for index := first; index < len(parsed.words) && node != nil; index++ {
 		word := parsed.words[index]
-		if word == hyphen && index > start && parsed.words[index-1] != hyphen {
+		if word == hyphen && index > first && parsed.words[index-1] != hyphen {
 			continue
 		}
-		if parsed.from == indic.Gujarati {
-			for stem, suffix := range indic.ListSuffixSplits(word) {
+		for _, suffix := range parsed.postpositions.suffixes {
+			if stem, hasSuffix := cutSuffix(word, suffix[len(suffixMark):]); hasSuffix {
 				for _, reading := range node.Child(stem).Values() {
-					parsed.addWordMatch(start, index+1, reading, suffixMark+suffix)
+					parsed.addWordMatch(start, index+1, reading, suffix)
 				}
 			}
 		}
@@ -29,6 +34,24 @@ func (parsed *sentence) matchWords(start int) {
 			parsed.addWordMatch(start, index+1, reading, "")
 		}
 	}
+}
+
+// cutSuffix is like strings.CutSuffix, but an initial એ also matches its vowel sign.
+func cutSuffix(word, suffix string) (string, bool) {
+	rest, startsWithVowel := strings.CutPrefix(suffix, "એ")
+	stem, hasSuffix := strings.CutSuffix(word, rest)
+	if !hasSuffix || !startsWithVowel {
+		return stem, hasSuffix
+	}
+	if consonantStem, hasSign := strings.CutSuffix(stem, "ે"); hasSign {
+		return consonantStem, true
+	}
+	return strings.CutSuffix(stem, "એ")
+}
+
+// findCircumpositions returns the postpositions that have the word at index before their noun, or nil.
+func (parsed *sentence) findCircumpositions(index int) *morphology.WordTrie[postpositionMatch] {
+	return parsed.postpositions.matches.Child(parsed.words[index]).Child(hostMark)
 }
 
 // addWordMatch adds a match for reading with its postposition. suffix is a case suffix that was
@@ -55,24 +78,31 @@ func (parsed *sentence) addWordMatch(start, end int, reading morphology.Reading,
 		parsed.attachPostposition(&match, suffix)
 	}
 	needsPostposition := suffix != "" || reading.Category == morphology.ObliqueStem
-	if match.postpositions != nil || !needsPostposition {
+	if match.postpositions != nil && !match.hasTag(morphology.AdverbialTag) || match.postpositions == nil && !needsPostposition {
 		parsed.addMatch(match)
 	}
 }
 
 // attachPostposition extends host over the longest postposition that follows it.
 func (parsed *sentence) attachPostposition(host *unit, suffix string) {
-	node, end := parsed.postpositions.matches, host.end
-	if suffix == "" {
-		suffix = parsed.getWord(end)
-		if node.Child(suffix) == nil || parsed.isPerfectiveVerb(end) {
+	node, end := parsed.findCircumpositions(host.start), host.end
+	switch {
+	case node != nil && end > host.start+1:
+	case suffix != "":
+		node = parsed.postpositions.matches.Child(suffix)
+	default:
+		if parsed.getWord(end) == hyphen {
+			end++
+		}
+		if node = parsed.postpositions.matches.Child(parsed.getWord(end)); node == nil || parsed.isPerfectiveVerb(end) {
 			return
 		}
 		end++
 	}
-	for node = node.Child(suffix); node != nil; node, end = node.Child(parsed.getWord(end)), end+1 {
-		if slices.ContainsFunc(node.Values(), func(match postpositionMatch) bool { return parsed.allowsHost(match.rule, host) }) {
-			host.postpositions, host.end = node.Values(), end
+	for ; node != nil; node, end = node.Child(parsed.getWord(end)), end+1 {
+		first := slices.IndexFunc(node.Values(), func(match postpositionMatch) bool { return parsed.allowsHost(match.rule, host) })
+		if first >= 0 {
+			host.postpositions, host.end = node.Values()[first:], end
 		}
 	}
 }

@@ -32,7 +32,21 @@ func (parsed *sentence) parseNounPhrases(current *clause) {
 			head.isQuantified = true
 			head.agreement &= morphology.Plural
 		}
+		if modifier.hasTag(morphology.UnitTag) && modifier.is(morphology.Determiner) {
+			head.isQuantified = true
+		}
+		if current.isAdverbialNoun(head) {
+			head.agreement &= morphology.Singular
+		}
 	}
+}
+
+// isAdverbialNoun reports whether noun is a destination whose modifier is in the oblique singular,
+// which looks like the plural: अपने घर जाओ.
+func (current *clause) isAdverbialNoun(noun *unit) bool {
+	singular := noun.agreement & morphology.Singular
+	return noun.hasTag(morphology.PlaceTag) && singular != 0 && singular.Requires(morphology.Oblique) &&
+		current.findFirst(func(candidate *unit) bool { return candidate.hasTag(morphology.MotionTag) }) != nil
 }
 
 // allowHonorificPlural lets a singular noun for a person take plural agreement, which for a woman is
@@ -66,6 +80,7 @@ func (current *clause) markConjoined(index int) {
 			if second.isNominal() {
 				first.isConjoined, second.isConjoined = true, true
 				first.controller = second
+				first.agreement = first.agreement.Narrow(second.agreement.Project(morphology.Case))
 			}
 			return
 		}
@@ -74,29 +89,29 @@ func (current *clause) markConjoined(index int) {
 
 // findHead returns the noun, or the multi-word verb's noun, that the modifier at index modifies.
 func (current *clause) findHead(index int, modifier *unit) *unit {
+	// Writers vary in the gender of a noun, so only an adjective must agree with its head.
+	var disagreeingNoun *unit
 	agreement := modifier.getModifierAgreement()
 	for next := index + 1; next < len(current.units); next++ {
 		candidate := &current.units[next]
 		switch {
-		case candidate.isNoun():
-			if current.isCompoundModifier(next, modifier) {
-				continue
-			}
-			// Sources vary in the gender of a noun, so only an adjective needs to agree with its head.
-			if agreement.Allows(candidate.agreement) || !candidate.isGenitive() && !modifier.is(morphology.Adjective) {
-				return candidate
-			}
-			if !candidate.isGenitive() {
-				return nil
-			}
-		case candidate.isModifier(), current.isInsideNounPhrase(next):
-		case candidate.tense != nil && candidate.Source.HasGender() && agreement.Allows(candidate.Source.Agreement):
+		case candidate.isNoun() && current.isCompoundModifier(next, modifier):
+		case candidate.isNoun() && agreement.Allows(candidate.agreement),
+			candidate.tense != nil && candidate.Source.HasGender() && agreement.Allows(candidate.Source.Agreement):
 			return candidate
+		case candidate.isNoun():
+			if disagreeingNoun == nil && !modifier.is(morphology.Adjective) {
+				disagreeingNoun = candidate
+			}
+			if candidate.postpositions == nil || !candidate.isGenitive() && !modifier.isGenitive() {
+				return disagreeingNoun
+			}
+		case candidate.isModifier(), current.isInsideNounPhrase(next), modifier.isGenitive() && candidate.is(morphology.Adverb):
 		default:
-			return nil
+			return disagreeingNoun
 		}
 	}
-	return nil
+	return disagreeingNoun
 }
 
 // isCompoundModifier reports whether the noun at index is the first part of a compound, such as
@@ -142,7 +157,7 @@ func (current *clause) resolveDemonstrative(index int) {
 	}
 	determiner := &pronoun.alternatives[determinerIndex]
 	head := current.findHead(index, determiner)
-	if predicate := current.findPredicateNoun(index); predicate != nil && (head == nil || head.isGenitive() || pronoun.isAnimate() && predicate.isAnimate()) {
+	if predicate := current.findPredicateNoun(index); predicate != nil && (head == nil || head.isGenitive() && !current.hasAdjunct() || pronoun.isAnimate() && predicate.isAnimate()) {
 		head = predicate
 	} else if head == nil || !head.is(morphology.Noun) || current.units[index+1].is(morphology.Pronoun) ||
 		pronoun.isAnimate() && !current.hasOtherSubject(pronoun, head) {
@@ -153,6 +168,11 @@ func (current *clause) resolveDemonstrative(index int) {
 		pronoun.controller = head
 		head.agreement &= pronoun.agreement
 	}
+}
+
+// hasAdjunct reports whether a word of the clause has a postposition other than the genitive.
+func (current *clause) hasAdjunct() bool {
+	return current.findFirst(func(candidate *unit) bool { return candidate.postpositions != nil && !candidate.isGenitive() }) != nil
 }
 
 // findPredicateNoun returns the noun before the copula if it is the only unmarked noun after index.

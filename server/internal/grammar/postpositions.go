@@ -14,6 +14,8 @@ const (
 	suffixMark = "-"
 	// zeroPostposition is the pattern of a noun that is adverbial without any postposition.
 	zeroPostposition = "∅"
+	// hostMark stands for the noun in a pattern that has a word before it: "बिना … के".
+	hostMark = "…"
 )
 
 // postposition is one language's side of a postpositionRule.
@@ -43,12 +45,17 @@ type postpositionMatch struct {
 
 type postpositionTable struct {
 	matches       *morphology.WordTrie[postpositionMatch]
+	suffixes      []string // The source language's suffixes, with suffixMark.
 	targetsByName map[string]*postposition
 	targetsByCase map[morphology.Category]*postposition
 }
 
 func (rules *direction) loadPostpositions(files fs.FS) (postpositionTable, error) {
-	loaded := postpositionTable{&morphology.WordTrie[postpositionMatch]{}, map[string]*postposition{}, map[morphology.Category]*postposition{}}
+	loaded := postpositionTable{
+		matches:       &morphology.WordTrie[postpositionMatch]{},
+		targetsByName: map[string]*postposition{},
+		targetsByCase: map[morphology.Category]*postposition{},
+	}
 	for _, marker := range rules.target.CaseMarkers {
 		caseMarker := parsePostposition(marker.Text, rules.target)
 		caseMarker.marker = marker.Category
@@ -76,12 +83,15 @@ func (rules *direction) loadPostpositions(files fs.FS) (postpositionTable, error
 }
 
 // insertVariants indexes rule under keys followed by each combination of the forms of words.
-func (loaded postpositionTable) insertVariants(rule *postpositionRule, keys []string, words []morphology.Paradigm, agreement morphology.Agreement) {
+func (loaded *postpositionTable) insertVariants(rule *postpositionRule, keys []string, words []morphology.Paradigm, agreement morphology.Agreement) {
 	if len(words) == 0 {
 		loaded.matches.Insert(keys, postpositionMatch{rule, agreement})
 		return
 	}
 	for _, form := range words[0].MergeSyncreticForms() {
+		if strings.HasPrefix(form.Key, suffixMark) && !slices.Contains(loaded.suffixes, form.Key) {
+			loaded.suffixes = append(loaded.suffixes, form.Key)
+		}
 		loaded.insertVariants(rule, append(slices.Clip(keys), form.Key), words[1:], form.Agreement)
 	}
 }

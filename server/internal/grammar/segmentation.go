@@ -1,6 +1,7 @@
 package grammar
 
 import (
+	"cmp"
 	"slices"
 
 	"mitthu/server/internal/morphology"
@@ -10,12 +11,16 @@ import (
 const (
 	wordScore = 10
 	// suffixSplitScore makes a whole-word reading beat a stem with a case suffix.
-	suffixSplitScore = -3
+	suffixSplitScore = -4
 	// Both languages are verb-final, so a finite verb is likely only at the end of a clause.
 	finalVerbScore  = 8
 	medialVerbScore = -6
-	// unlikelyScore outweighs one word.
-	unlikelyScore = -18
+	// gerundWordScore favors सोने से पहले as a verb, but not सोने का.
+	gerundWordScore = 2
+	// preferenceScore lets the neighbors of a word override the order of partOfSpeechScores.
+	preferenceScore = 3
+	// unlikelyScore outweighs any number of words.
+	unlikelyScore = -100
 	// contextualScore keeps a construction out until selectSenses finds its context cue.
 	contextualScore = -1000
 )
@@ -51,7 +56,7 @@ func (parsed *sentence) selectBestMatch() unit {
 		} else {
 			match.score += parsed.scoreWord(match)
 		}
-		if match.score > parsed.matches[bestIndex].score {
+		if match.outranks(&parsed.matches[bestIndex]) {
 			bestIndex = index
 		}
 	}
@@ -64,51 +69,126 @@ func (parsed *sentence) selectBestMatch() unit {
 	return best
 }
 
+// outranks breaks a tie between verb groups by fewer auxiliaries, and then by the order of the tense table.
+func (current *unit) outranks(other *unit) bool {
+	if current.score != other.score || current.tense == nil || other.tense == nil {
+		return current.score > other.score
+	}
+	return cmp.Or(len(current.auxiliaries)-len(other.auxiliaries), current.tense.rank-other.tense.rank) < 0
+}
+
 func (parsed *sentence) scoreVerb(match *unit) int {
 	score := 0
 	switch {
 	case len(match.tense.context) > 0:
 		return contextualScore
 	case !match.isFiniteVerb():
+		score = gerundWordScore * (len(match.tense.source.slots) - 1)
+	case match.hasConstruction(imperativeTag) && match.agreement.Requires(morphology.Singular) && match.end == match.start+1:
+		// The bare stem is often spelled like a noun or particle.
+		score = preferenceScore
 	case parsed.isClauseBoundary(match.end):
 		score = finalVerbScore
 	default:
 		score = medialVerbScore
 	}
-	if match.Source.Complement == nil && parsed.isNominalHomograph(match) {
+	if match.hasTag(morphology.DerivedTag) {
+		score--
+	}
+	if match.headword != nil && match.Source.Complement == nil && parsed.isNominalHomograph(match) {
 		score += unlikelyScore
 	}
 	return score
 }
 
-// isNominalHomograph reports whether the first word of a verb match has a likelier reading: a noun
-// after a genitive (मेरा खाता है), any other word in isolation, or an hour after a subject (बस दो बजे है).
+// isNominalHomograph reports whether the first word of a verb match is likelier to be another part
+// of speech.
 func (parsed *sentence) isNominalHomograph(match *unit) bool {
-	previous := parsed.getLastUnit()
-	if previous == nil {
-		return len(parsed.words) == 1 && !match.hasConstruction(nonfiniteTag)
+	if len(parsed.words) == 1 {
+		return match.isFiniteVerb()
 	}
-	if reading := parsed.findReading(match.start, morphology.Adverb); reading != nil && reading.HasTag(morphology.UnitTag) {
-		return parsed.hasInOpenClause((*unit).isUnmarkedArgument)
+	homograph := parsed.findReading(match.start, morphology.Noun, morphology.Adjective, morphology.Adverb, morphology.Pronoun)
+	if homograph == nil {
+		return false
 	}
-	noun := parsed.findReading(match.start, morphology.Noun)
-	return noun != nil && previous.isGenitive() && previous.getModifierAgreement().Allows(noun.Agreement&noun.FormAgreement)
+	previous, next := parsed.getLastUnit(), match.start+1
+	switch {
+	case homograph.PartOfSpeech == morphology.Noun && previous != nil && previous.isGenitive():
+		// मेरा खाता है
+		return previous.getModifierAgreement().Allows(homograph.Agreement & homograph.FormAgreement)
+	case homograph.HasTag(morphology.UnitTag) && homograph.PartOfSpeech == morphology.Adverb:
+		// बस दो बजे है
+		return match.end == next || parsed.hasInOpenClause((*unit).isUnmarkedArgument)
+	case homograph.PartOfSpeech == morphology.Adjective && match.hasConstruction(stativeTag):
+		// दुकान खुली रहती है
+		return true
+	case match.end == next+1 && parsed.isCopula(next):
+		// દુકાન મારી છે, ભાડું વધારે છે, दरवाज़ा खुला है
+		if match.hasConstruction(perfectiveTag) {
+			return homograph.PartOfSpeech != morphology.Noun && !parsed.hasInOpenClause(isAgent)
+		}
+		return (match.hasTag(morphology.ErgativeTag|morphology.DerivedTag) || match.hasConstruction(experiencerTag)) && !parsed.hasInOpenClause(isAgent)
+	}
+	// રંગ પણ આવે છે
+	isBeforeConnective := parsed.findReading(next, morphology.Particle, morphology.Conjunction) != nil && findNegator(parsed.getReadings(next)) == nil
+	return homograph.PartOfSpeech == morphology.Noun && homograph.Key == parsed.words[match.start] && isBeforeConnective &&
+		(match.particle != nil || match.hasConstruction(imperativeTag|finalTag))
+}
+
+func isAgent(candidate *unit) bool {
+	return candidate.isAnimate() && !candidate.isGenitive() || isErgative(candidate)
 }
 
 func (parsed *sentence) scoreWord(match *unit) int {
-	const preferenceScore = 3
 	score := partOfSpeechScores[match.Source.PartOfSpeech]
 	previous := parsed.getLastUnit()
-	isClauseStart := previous == nil || previous.is(punctuation) || previous.tense != nil || previous.is(morphology.Conjunction)
-	switch {
-	case match.is(morphology.Particle) && isClauseStart,
-		match.is(morphology.Determiner) && match.postpositions == nil && !parsed.isNounPhraseStart(match.end):
-		score -= preferenceScore
-	case match.is(morphology.Adjective) && match.postpositions == nil && parsed.isNounPhraseStart(match.end),
-		match.is(morphology.Noun) && previous != nil && previous.isModifier():
-		score += preferenceScore
+	isAttributive := match.postpositions == nil && parsed.isNounPhraseStart(match.end, match.agreement)
+	switch match.Source.PartOfSpeech {
+	case morphology.Particle:
+		if previous == nil || previous.is(punctuation) || previous.isFiniteVerb() || previous.is(morphology.Conjunction) {
+			score -= preferenceScore
+		}
+	case morphology.Pronoun:
+		if match.hasTag(morphology.ReflexiveTag) && match.postpositions == nil {
+			score += unlikelyScore
+		}
+	case morphology.Conjunction:
+		// और also means "more": थोड़ा और, मुझे और चाहिए.
+		if previous != nil && match.hasTag(morphology.CoordinatingTag) && !previous.isFiniteVerb() && parsed.lacksConjunct(previous, match.end) {
+			score -= preferenceScore
+		}
+	case morphology.Determiner:
+		if match.hasTag(morphology.TimeTag) && !parsed.isTimeNoun(match.end) {
+			score += unlikelyScore
+		} else if !isAttributive {
+			score -= preferenceScore
+		}
+	case morphology.Adjective:
+		isPredicative := parsed.isCopula(match.end) || previous != nil && previous.is(morphology.Noun) && previous.isUnmarkedArgument() &&
+			!previous.isAnimate() && match.agreement.Allows(previous.agreement)
+		if isAttributive || match.postpositions == nil && isPredicative {
+			score += preferenceScore
+		}
+	case morphology.Adverb:
+		if match.postpositions != nil {
+			score -= preferenceScore
+		}
+	case morphology.Noun:
+		if previous != nil && previous.isModifier() && previous.getModifierAgreement().Allows(match.agreement) {
+			score += preferenceScore
+		}
+		if match.postpositions == nil && !match.agreement.Allows(morphology.Singular) {
+			score -= preferenceScore - 1
+		}
 	}
 	return score
+}
+
+// lacksConjunct reports whether previous and the word at next cannot be the two sides of "and".
+func (parsed *sentence) lacksConjunct(previous *unit, next int) bool {
+	isBeforeVerb := parsed.findReading(next, morphology.Verb) != nil && !parsed.isNounPhraseStart(next, morphology.AnyAgreement) && previous.tense == nil
+	return isBeforeVerb || parsed.findReading(previous.start, morphology.Determiner) != nil && !previous.is(morphology.Pronoun) ||
+		previous.is(morphology.Pronoun) && previous.getSourcePostposition().isCase(morphology.DativeCase) && parsed.findReading(next, morphology.Pronoun) == nil
 }
 
 func (parsed *sentence) getLastUnit() *unit {

@@ -47,37 +47,51 @@ func (parsed *sentence) selectConstruction(index int) {
 }
 
 // measureCueProximity returns 0 if no cue occurs in the clause of the unit at index, and otherwise a
-// number that is larger for a nearer cue. "<cue" and ">cue" match only the previous and next unit.
+// number that is larger for a nearer cue. "<cue" and ">cue" match only the previous and the next
+// unit, "=cue" matches the unit itself, and "!cue" cancels all the others.
 func (parsed *sentence) measureCueProximity(index int, cues []string) int {
 	if len(cues) == 0 {
 		return 0
 	}
-	first, last := index, index
-	for first > max(0, index-maxCueDistance) && !parsed.units[first-1].isFiniteVerb() {
-		first--
-	}
-	for last < min(len(parsed.units)-1, index+maxCueDistance) && !parsed.units[last].isFiniteVerb() {
-		last++
-	}
-
+	clauseStart, clauseEnd := parsed.findCueRange(index)
 	proximity := 0
 	for _, cue := range cues {
-		if offset := adjacentOffsets[cue[0]]; offset != 0 {
-			if neighbor := index + offset; neighbor >= 0 && neighbor < len(parsed.units) && parsed.matchesCue(&parsed.units[neighbor], cue[1:]) {
-				return maxCueDistance + 1
-			}
-			continue
+		cue, isVeto := strings.CutPrefix(cue, "!")
+		start, end, bonus := clauseStart, clauseEnd, 0
+		if position := strings.IndexByte("<=>", cue[0]); position >= 0 {
+			cue, start, end, bonus = cue[1:], max(0, index+position-1), min(len(parsed.units), index+position), 1
 		}
-		for other := first; other <= last; other++ {
-			if other != index && parsed.matchesCue(&parsed.units[other], cue) {
-				proximity = max(proximity, maxCueDistance+1-max(other-index, index-other))
+		for other := start; other < end; other++ {
+			if other == index && bonus == 0 || !parsed.matchesCue(&parsed.units[other], cue) {
+				continue
 			}
+			if isVeto {
+				return 0
+			}
+			proximity = max(proximity, 1, maxCueDistance+bonus-max(other-index, index-other))
 		}
 	}
 	return proximity
 }
 
-var adjacentOffsets = [256]int{'<': -1, '>': 1}
+// findCueRange returns the range of units around index that lie in its clause, with the connective
+// or question mark after the verb. A conjunction belongs to the clauses on both sides.
+func (parsed *sentence) findCueRange(index int) (start, end int) {
+	start, end = index, index+1
+	if index > 0 && parsed.units[index].is(morphology.Conjunction) {
+		start--
+	}
+	for start > max(0, index-maxCueDistance) && !parsed.units[start-1].isFiniteVerb() {
+		start--
+	}
+	for end < min(len(parsed.units), index+1+maxCueDistance) && !parsed.units[end-1].isFiniteVerb() {
+		end++
+	}
+	for limit := min(len(parsed.units), end+2); end < limit && parsed.units[end].isConnective(); {
+		end++
+	}
+	return start, end
+}
 
 // matchesCue reports whether cue is the lemma or one of the words of candidate. A cue that starts
 // with "#" names a part of speech, a lexical tag or a construction tag; "#nominative" is a person or

@@ -17,6 +17,8 @@ const (
 	negativePast    morphology.Category = "negative-past"
 )
 
+var copulaCategories = []morphology.Category{"present", "past", negativePresent, negativePast}
+
 // sentence is the state of the analysis of one sentence.
 type sentence struct {
 	*direction
@@ -81,22 +83,48 @@ func (parsed *sentence) isClauseBoundary(index int) bool {
 		return parsed.getWord(index) != hyphen
 	}
 	isTagQuestion := parsed.findReading(index, morphology.Particle) != nil && parsed.isPunctuation(index+1)
-	return isTagQuestion || parsed.findReading(index, morphology.Conjunction) != nil
+	return isTagQuestion || slices.ContainsFunc(parsed.readings[index], func(reading morphology.Reading) bool {
+		return reading.PartOfSpeech == morphology.Conjunction || reading.HasTag(morphology.RelativeTag)
+	})
 }
 
-// isNounPhraseStart reports whether a noun follows at index, possibly after adjectives.
-func (parsed *sentence) isNounPhraseStart(index int) bool {
+// isNounPhraseStart reports whether a noun that allows agreement follows at index, possibly after
+// adjectives. An unknown word counts as a noun.
+func (parsed *sentence) isNounPhraseStart(index int, agreement morphology.Agreement) bool {
 	const maxAdjectiveCount = 2
-	for last := index + maxAdjectiveCount; index <= last; index++ {
-		isUnknownWord := len(parsed.getReadings(index)) == 0 && !parsed.isPunctuation(index)
-		if isUnknownWord || parsed.findReading(index, morphology.Noun, morphology.Name) != nil {
+	for last := index + maxAdjectiveCount; index <= last && !parsed.isPunctuation(index); index++ {
+		noun := parsed.findReading(index, morphology.Noun, morphology.Name)
+		if len(parsed.readings[index]) == 0 || noun != nil && agreement.Allows(noun.Agreement) {
 			return true
 		}
-		if parsed.findReading(index, morphology.Adjective, morphology.Determiner, morphology.Numeral) == nil {
+		modifier := parsed.findReading(index, morphology.Adjective, morphology.Determiner, morphology.Numeral)
+		if modifier == nil || !agreement.Allows(modifier.FormAgreement) {
 			break
 		}
 	}
 	return false
+}
+
+func (parsed *sentence) isCopula(index int) bool {
+	return slices.ContainsFunc(parsed.getReadings(index), func(reading morphology.Reading) bool {
+		return slices.Contains(copulaCategories, reading.Category)
+	})
+}
+
+// isTimeNoun reports whether the word at index, with or without a case suffix, is a noun of time.
+func (parsed *sentence) isTimeNoun(index int) bool {
+	return slices.ContainsFunc(findStemReadings(parsed.source, parsed.getWord(index)), func(reading morphology.Reading) bool {
+		return reading.HasTag(morphology.TimeTag)
+	})
+}
+
+// findStemReadings returns the readings of word, and those of its stem if it ends in a case suffix.
+func findStemReadings(dictionary *morphology.Dictionary, word string) []morphology.Reading {
+	readings := dictionary.FindReadings(word)
+	for stem := range indic.ListSuffixSplits(word) {
+		readings = append(slices.Clip(readings), dictionary.FindReadings(stem)...)
+	}
+	return readings
 }
 
 func findNegator(readings []morphology.Reading) *morphology.Reading {

@@ -30,7 +30,7 @@ func (parsed *sentence) transferAgreement(current *clause) {
 		case dependent == current.verb:
 			dependent.targetForm = parsed.findVerbConcord(current)
 		case dependent.isNominal():
-		case dependent.postpositions != nil:
+		case dependent.postpositions != nil && (!dependent.isGenitive() || len(dependent.targetPostposition.words) > 0):
 			dependent.targetForm = ignoreCase(parsed.mapAgreement(dependent.agreement)) & morphology.Oblique
 		default:
 			dependent.targetForm = concord
@@ -79,7 +79,7 @@ func (parsed *sentence) transferNoun(noun *unit) {
 		}
 	case target.HasTag(morphology.MassTag), noun.hasTag(morphology.PluralTag) && !noun.isAnimate() && !noun.isQuantified:
 		formNumber, concordNumber = morphology.Singular, morphology.Singular
-	case noun.isQuantified && parsed.omitsPluralAfterNumeral(noun, grammaticalCase):
+	case concordNumber == morphology.Plural && parsed.omitsPluralEnding(noun, formAgreement, grammaticalCase):
 		formNumber = morphology.Singular
 	}
 
@@ -90,15 +90,20 @@ func (parsed *sentence) transferNoun(noun *unit) {
 	}
 }
 
-// omitsPluralAfterNumeral reports whether a counted noun keeps its singular form: બે ટિકિટ, दो दिन से.
-func (parsed *sentence) omitsPluralAfterNumeral(noun *unit, grammaticalCase morphology.Agreement) bool {
+// omitsPluralEnding reports whether a plural noun keeps its singular form. Hindi omits the ending on
+// a counted measure (दो दिन से). Gujarati omits it wherever it is optional and the source does not
+// rely on it (બે ટિકિટ).
+func (parsed *sentence) omitsPluralEnding(noun *unit, formAgreement, grammaticalCase morphology.Agreement) bool {
 	if parsed.from == indic.Gujarati {
-		return noun.hasTag(morphology.UnitTag|morphology.TimeTag) && grammaticalCase == morphology.Oblique ||
-			noun.hasTag(morphology.UnitTag) && noun.Target.Agreement.Requires(morphology.Feminine)
+		return noun.isQuantified && noun.hasTag(morphology.UnitTag) &&
+			(grammaticalCase == morphology.Oblique || noun.Target.Agreement.Requires(morphology.Feminine))
+	}
+	if noun.hasTag(morphology.PersonTag) || !noun.isQuantified && !formAgreement.Allows(morphology.Singular) {
+		return false
 	}
 	paradigm := noun.Target.Paradigm
 	singular := indic.FoldWord(paradigm.Inflect(morphology.Base, morphology.Singular&grammaticalCase))
-	return !noun.hasTag(morphology.PersonTag) && paradigm.FindAgreement(singular, morphology.Base).Allows(morphology.Plural)
+	return paradigm.FindAgreement(singular, morphology.Base).Allows(morphology.Plural)
 }
 
 // findVerbConcord returns the target agreement of the clause's finite verb.
@@ -111,9 +116,11 @@ func (parsed *sentence) findVerbConcord(current *clause) morphology.Agreement {
 	case verb.hasConstruction(imperativeTag):
 		return parsed.mapImperative(verb.agreement)
 	case !agreesWithObject && !verb.agreement.Allows(morphology.ThirdPerson):
+	case !agreesWithObject && verb.hasConstruction(futureTag) && verb.agreement.Requires(morphology.Plural) && parsed.getWord(verb.end) == "?":
+		return parsed.mapImperative(morphology.Plural)
 	case verb.Target.HasGender() && (agreesWithObject || !verb.Target.HasTag(morphology.ErgativeTag) || verb.auxiliaries != nil):
 		return verb.targetConcord
-	case current.object != nil && (agreesWithObject || !verb.Source.HasTag(morphology.ErgativeTag)):
+	case current.object != nil && (agreesWithObject || verb.hasMarkedSubject(verb.Source)):
 		return ignoreCase(current.object.targetConcord) & morphology.Direct
 	case agreesWithObject && parsed.from == indic.Hindi && verb.hasConstruction(perfectiveTag):
 		if object := current.findMarkedDirectObject(); object != nil {
@@ -125,7 +132,18 @@ func (parsed *sentence) findVerbConcord(current *clause) morphology.Agreement {
 	if verb.Source.HasGender() && verb.agreement.Allows(verb.Source.Agreement&morphology.ThirdPerson) {
 		return parsed.mapAgreement(morphology.AnyAgreement)
 	}
-	return parsed.mapAgreement(verb.agreement)
+	return parsed.mapAgreement(verb.agreement.Narrow(parsed.inferOmittedPerson(current)))
+}
+
+// inferOmittedPerson returns the likeliest person of an omitted subject. One Hindi plural form
+// serves "we", "they" and the polite "you".
+func (parsed *sentence) inferOmittedPerson(current *clause) morphology.Agreement {
+	verb := current.verb
+	isAfterImperative := current.offset > 0 && parsed.units[current.offset-1].hasConstruction(imperativeTag)
+	if verb.agreement.Requires(morphology.Plural) && (verb.hasConstruction(hortativeTag|futureTag) || isAfterImperative) {
+		return morphology.FirstPerson
+	}
+	return morphology.AnyAgreement
 }
 
 // getSubjectConcord makes conjoined people plural. Conjoined things agree with the nearest one.

@@ -46,11 +46,11 @@ func (parsed *sentence) transferSubjectCase(current *clause) {
 	if subject == nil || current.isSubjectInherited {
 		return
 	}
-	hasObligative := subject.Target.Paradigm.Inflect(morphology.ObligativeCase, morphology.AnyAgreement) != ""
+	hasObligative := subject.is(morphology.Pronoun) && subject.Target.Paradigm.Inflect(morphology.LocativeCase, morphology.AnyAgreement) != ""
 	var subjectCase morphology.Category
 	switch {
 	case verb.hasConstruction(obligationTag|experiencerTag) && hasObligative:
-		subjectCase = morphology.ObligativeCase
+		subjectCase = morphology.LocativeCase
 	case verb.hasConstruction(obligationTag) && parsed.from == indic.Hindi:
 		subjectCase = morphology.ErgativeCase
 	case verb.hasConstruction(obligationTag | experiencerTag):
@@ -103,25 +103,35 @@ func (parsed *sentence) transferReflexive(current *clause, possessor *unit) {
 	}
 	antecedent := parsed.findAntecedent(current)
 	switch {
-	case antecedent == nil || current.subject != nil && current.subject.start > possessor.start:
+	case antecedent == nil, current.subject != nil && current.subject.isAnimate() && (current.subject.start > possessor.start || possessor.controller != nil && possessor.controller == current.subject.controller):
 	case parsed.from == indic.Hindi && possessor.hasTag(morphology.ReflexiveTag) && !antecedent.Agreement.Allows(morphology.ThirdPerson):
 		possessor.Target = antecedent
-	case parsed.from == indic.Gujarati && possessor.Source.Key == antecedent.Key:
+	case parsed.from == indic.Gujarati && possessor.Source.Agreement == antecedent.Agreement && possessor.hasTag(morphology.PersonalTag) && !current.verb.hasConstruction(copulaTag):
 		possessor.Target = parsed.target.FindHeadword(hindiReflexive, morphology.Pronoun).Lexeme
 	}
 }
 
-// findAntecedent returns the Gujarati pronoun for the clause's subject, or nil if that is a noun.
+// findAntecedent returns the Gujarati pronoun for the clause's subject, or nil if it is unknown.
 func (parsed *sentence) findAntecedent(current *clause) *morphology.Lexeme {
-	const gujaratiAddressee = "તમે"
+	const gujaratiAddressee, gujaratiThirdSingular = "તમે", "તે"
 	gujarati := parsed.source
 	if parsed.from == indic.Hindi {
 		gujarati = parsed.target
 	}
-	switch subject := current.subject; {
-	case subject == nil && current.verb.hasConstruction(imperativeTag):
+	subject := current.subject
+	if subject == nil || !subject.isAnimate() {
+		subject = current.findFirst(func(candidate *unit) bool {
+			return candidate.isParticipant() && candidate.getSourcePostposition().isCase(morphology.DativeCase)
+		})
+	}
+	switch {
+	case current.subject == nil && current.verb.hasConstruction(imperativeTag):
 		return gujarati.FindHeadword(gujaratiAddressee, morphology.Pronoun).Lexeme
-	case subject == nil || !subject.is(morphology.Pronoun):
+	case subject == nil:
+		return nil
+	case subject.isNoun() && subject.agreement.Allows(morphology.Singular):
+		return gujarati.FindHeadword(gujaratiThirdSingular, morphology.Pronoun).Lexeme
+	case subject.isNoun():
 		return nil
 	case parsed.from == indic.Hindi:
 		return subject.Target

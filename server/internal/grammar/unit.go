@@ -86,6 +86,10 @@ func (current *unit) isUnmarkedArgument() bool {
 		!current.hasTag(morphology.ReflexiveTag) && current.agreement.Allows(morphology.Direct)
 }
 
+func (current *unit) isConnective() bool {
+	return current.is(punctuation) || current.is(morphology.Conjunction) || current.hasTag(morphology.RelativeTag)
+}
+
 func (current *unit) isFiniteVerb() bool {
 	return current.tense != nil && current.tense.tags&nonfiniteTag == 0
 }

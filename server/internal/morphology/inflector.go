@@ -94,7 +94,7 @@ func (inflector *Inflector) addCaseMarker(row table.Row, endings []ending) {
 }
 
 var pronounCategories = []Category{
-	Base, ErgativeCase, DativeCase, ObligativeCase, GenitiveCase, AblativeCase, InessiveCase, ObliqueStem,
+	Base, ErgativeCase, DativeCase, LocativeCase, GenitiveCase, AblativeCase, InessiveCase, ObliqueStem,
 }
 
 func (inflector *Inflector) addPronoun(row table.Row, _ []ending) {

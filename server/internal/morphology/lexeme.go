@@ -42,12 +42,15 @@ const (
 	QuantifierTag                    // Makes a countable noun plural.
 	CoordinatingTag                  // Can join two nouns.
 	ReflexiveTag                     // Refers to the subject of its clause.
+	RelativeTag                      // Starts a relative clause or its correlative.
+	PersonalTag                      // A personal pronoun.
 	NegationTag                      // Negates its clause.
 	MotionTag                        // A verb that takes a destination.
 	PreverbalTag                     // A negator that is a question tag when it follows the verb.
 	EmphaticTag                      // A particle that can stand inside a noun phrase or verb group.
 	DitransitiveTag                  // A verb whose dative argument is a recipient, never its direct object.
 	HeadTag                          // A noun that is usually the last part of a compound: नंबर, कार्ड.
+	AdverbialTag                     // An adverb that contains a case ending, and so takes no postposition.
 	StandaloneTag                    // Applies only as a whole clause.
 
 	PluralTag     // The lemma itself is a plural.
@@ -55,6 +58,7 @@ const (
 	MassTag       // Has no plural.
 	ErgativeTag   // A verb whose subject is ergative in the perfective.
 	AdjectiveTag  // A multi-word verb whose complement inflects like an adjective.
+	DerivedTag    // Derived by rule, so any listed homograph is likelier.
 
 	// semanticTags hold for both sides of a lexicon row.
 	semanticTags = PluralTag - 1
@@ -66,7 +70,8 @@ var tagsByName = map[string]Tags{
 	"reflexive": ReflexiveTag, "negation": NegationTag, "motion": MotionTag, "standalone": StandaloneTag,
 	"plural": PluralTag, "invariable": InvariableTag, "mass": MassTag, "ergative": ErgativeTag,
 	"adjective": AdjectiveTag, "preverbal": PreverbalTag, "emphatic": EmphaticTag,
-	"ditransitive": DitransitiveTag, "head": HeadTag,
+	"ditransitive": DitransitiveTag, "head": HeadTag, "personal": PersonalTag,
+	"relative": RelativeTag, "derived": DerivedTag, "adverbial": AdverbialTag,
 }
 
 // FindTag returns the tag with the given name in the tables, or zero.

@@ -42,6 +42,9 @@ func LoadLexicon(files fs.FS) (Lexicon, error) {
 			return nil, err
 		}
 	}
+	if err := lexicon.derivePassives(); err != nil {
+		return nil, err
+	}
 	for _, dictionary := range lexicon {
 		dictionary.indexForms()
 	}
@@ -67,5 +70,28 @@ func (lexicon Lexicon) addRow(row table.Row) error {
 	context := strings.Fields(indic.FoldWord(row.Get("context")))
 	lexicon[indic.Hindi].addSense(Sense{hindi, gujarati, preferredFor == "" || preferredFor == "hi", context})
 	lexicon[indic.Gujarati].addSense(Sense{gujarati, hindi, preferredFor == "" || preferredFor == "gu", context})
+	return nil
+}
+
+// derivePassives adds the synthetic passive of each Gujarati verb, unless the lexicon lists it:
+// from લખવું and लिखना, it derives લખાવું and लिखा जाना.
+func (lexicon Lexicon) derivePassives() error {
+	hindi, gujarati := lexicon[indic.Hindi], lexicon[indic.Gujarati]
+	for _, active := range gujarati.Headwords {
+		lemma, translation := active.Paradigm.Inflect(Passive, AnyAgreement), active.Senses[0].Target
+		if lemma == "" || active.Complement != nil || translation.Complement != nil || gujarati.FindHeadword(lemma, Verb) != nil {
+			continue
+		}
+		source, err := gujarati.buildLexeme(lemma, Verb, "derived")
+		if err != nil {
+			return err
+		}
+		target, err := hindi.buildLexeme(translation.Paradigm.Inflect(Passive, AnyAgreement)+" जाना", Verb, "adjective")
+		if err != nil {
+			return err
+		}
+		source.Tags |= active.Tags & semanticTags
+		gujarati.addSense(Sense{Source: source, Target: target, IsDefault: true})
+	}
 	return nil
 }

@@ -8,16 +8,18 @@ type Category string
 
 // Categories of nominals.
 const (
-	Base           Category = "base"
-	ObliqueStem    Category = "oblique"
-	LocativeCase   Category = "locative"
-	ErgativeCase   Category = "ergative"
-	DativeCase     Category = "dative"
-	ObligativeCase Category = "obligative"
-	GenitiveCase   Category = "genitive"
-	AblativeCase   Category = "ablative"
-	InessiveCase   Category = "inessive"
+	Base         Category = "base"
+	ObliqueStem  Category = "oblique"
+	LocativeCase Category = "locative"
+	ErgativeCase Category = "ergative"
+	DativeCase   Category = "dative"
+	GenitiveCase Category = "genitive"
+	AblativeCase Category = "ablative"
+	InessiveCase Category = "inessive"
 )
+
+// Passive is the Hindi participle before जाना, or the infinitive of the Gujarati passive in -ા.
+const Passive Category = "passive"
 
 // Form is one inflected form.
 type Form struct {
