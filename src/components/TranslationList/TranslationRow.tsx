@@ -1,0 +1,100 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { memo, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { RADII, SPACING } from '@/constants/theme';
+import type { Translation } from '@/domain/translation';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { StarButton } from '../StarButton';
+import { Touchable } from '../Touchable';
+import { RecordSummary } from './RecordSummary';
+
+export interface RowActions {
+  /** The label of the swipe action and of the matching accessibility action. */
+  removeLabel: string;
+  onRemove: (record: Translation) => void;
+  onToggleFavorite: (record: Translation) => void;
+}
+
+interface Props extends RowActions {
+  record: Translation;
+  onOpen: (record: Translation) => void;
+}
+
+export const TranslationRow = memo(function TranslationRow({
+  record,
+  removeLabel,
+  onRemove,
+  onToggleFavorite,
+  onOpen,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [record.id]);
+
+  // The list reuses this component for other records, which must not appear swiped.
+  useLayoutEffect(() => swipeable.current?.reset(), [record.id]);
+
+  function renderRemoveAction(): ReactNode {
+    return (
+      <Touchable
+        label={removeLabel}
+        aria-hidden={!isSwiped}
+        disabled={!isSwiped}
+        onPress={() => onRemove(record)}
+        style={[styles.removeAction, { backgroundColor: colors.dangerFill }]}
+      >
+        <Icon name="trash-outline" color="onAccent" />
+        <AppText weight="semibold" color="onAccent">
+          {removeLabel}
+        </AppText>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootFriction={8}
+      renderRightActions={renderRemoveAction}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+      childrenContainerStyle={styles.content}
+    >
+      <Card style={styles.card}>
+        <RecordSummary
+          record={record}
+          accessibilityActions={[{ name: 'remove', label: removeLabel }]}
+          onAccessibilityAction={({ nativeEvent }) => {
+            if (nativeEvent.actionName === 'remove') onRemove(record);
+          }}
+          onPress={() => (isSwiped ? swipeable.current?.close() : onOpen(record))}
+        />
+        <StarButton
+          isFavorite={record.isFavorite}
+          onPress={() => onToggleFavorite(record)}
+          style={styles.star}
+        />
+      </Card>
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.gap / 2 },
+  card: { paddingHorizontal: 0, paddingVertical: 0 },
+  star: { position: 'absolute', top: 0, right: 4 },
+  removeAction: {
+    minWidth: 84,
+    marginVertical: SPACING.gap / 2,
+    marginRight: SPACING.screen,
+    marginLeft: -SPACING.small,
+    paddingHorizontal: SPACING.gap,
+    borderRadius: RADII.card,
+  },
+});

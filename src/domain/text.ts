@@ -1,0 +1,34 @@
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Returns the first `maxLength` code points of `text`. */
+export function truncateText(text: string, maxLength: number): string {
+  // A code point has at most two UTF-16 code units, so the remainder needs no decoding.
+  return Array.from(text.slice(0, maxLength * 2))
+    .slice(0, maxLength)
+    .join('');
+}
+
+/** Reports whether `text` has only whitespace and invisible format characters, such as joiners. */
+export function isBlank(text: string): boolean {
+  return !/[^\s\p{Cf}]/u.test(text);
+}
+
+const SENTENCE_ENDS = ['।', '. ', '?', '!', '\n'];
+
+function findChunkLength(window: string): number {
+  const sentenceEndIndex = Math.max(...SENTENCE_ENDS.map((end) => window.lastIndexOf(end)));
+  const boundaryIndex = sentenceEndIndex >= 0 ? sentenceEndIndex : window.lastIndexOf(' ');
+  return boundaryIndex >= 0 ? boundaryIndex + 1 : window.length;
+}
+
+/**
+ * Splits `text` into chunks of at most `maxLength` UTF-16 code units, after a sentence where
+ * possible and otherwise after a word.
+ */
+export function splitIntoChunks(text: string, maxLength: number): string[] {
+  if (text.length <= maxLength) return [text];
+  const chunkLength = findChunkLength(text.slice(0, maxLength));
+  return [text.slice(0, chunkLength), ...splitIntoChunks(text.slice(chunkLength), maxLength)];
+}

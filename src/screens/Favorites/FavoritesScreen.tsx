@@ -1,0 +1,30 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { TranslationList } from '@/components/TranslationList/TranslationList';
+import { STRINGS } from '@/constants/strings';
+import { selectFavoriteItems } from '@/domain/history';
+import { useHistory } from '@/hooks/useStores';
+import { useUndoableRemoval } from '@/hooks/useUndoableRemoval';
+
+export function FavoritesScreen(): ReactNode {
+  const allRecords = useHistory((state) => state.records);
+  const toggleFavorite = useHistory((state) => state.toggleFavorite);
+  const favorites = useMemo(() => selectFavoriteItems(allRecords), [allRecords]);
+  const removeFavorite = useUndoableRemoval(toggleFavorite, STRINGS.favorites.removed);
+
+  return (
+    <Screen title={STRINGS.tabs.Favorites}>
+      <TranslationList
+        records={favorites}
+        removeLabel={STRINGS.favorites.remove}
+        onRemove={removeFavorite}
+        onToggleFavorite={removeFavorite}
+        emptyState={
+          <EmptyState title={STRINGS.favorites.emptyTitle} body={STRINGS.favorites.emptyBody} />
+        }
+      />
+    </Screen>
+  );
+}

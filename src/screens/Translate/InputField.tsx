@@ -1,0 +1,67 @@
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppTextInput } from '@/components/AppTextInput';
+import { Button } from '@/components/Button';
+import { LANGUAGES } from '@/constants/languages';
+import { LONG_TEXT_LENGTH } from '@/constants/limits';
+import { STRINGS } from '@/constants/strings';
+import { SPACING } from '@/constants/theme';
+import type { TextSelection } from '@/domain/inputEdit';
+import { useDraft, useLanguagePair } from '@/hooks/useStores';
+
+export interface InputFieldHandle {
+  /** Returns undefined while the field has no focus, and so no visible cursor. */
+  getSelection: () => TextSelection | undefined;
+}
+
+export function InputField({ ref }: { ref: Ref<InputFieldHandle> }): ReactNode {
+  const strings = STRINGS.translate;
+  const language = LANGUAGES[useLanguagePair().sourceLang];
+  const inputText = useDraft((state) => state.inputText);
+  const editInput = useDraft((state) => state.editInput);
+  const replaceInput = useDraft((state) => state.replaceInput);
+  const isFocused = useRef(false);
+  const selection = useRef<TextSelection>(undefined);
+
+  useImperativeHandle(
+    ref,
+    () => ({ getSelection: () => (isFocused.current ? selection.current : undefined) }),
+    [],
+  );
+
+  // The field has no maxLength: that would trim a system paste before the store can report it.
+  return (
+    <View style={styles.container}>
+      <AppTextInput
+        multiline
+        aria-label={strings.inputLabel}
+        placeholder={strings.placeholder(language.name, language.romanizedExample)}
+        size={inputText.length > LONG_TEXT_LENGTH ? 'reading' : 'input'}
+        value={inputText}
+        onChangeText={editInput}
+        onFocus={() => (isFocused.current = true)}
+        onBlur={() => (isFocused.current = false)}
+        onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
+        style={styles.input}
+      />
+      {inputText !== '' && (
+        <Button
+          isIconOnly
+          icon="close"
+          iconColor="onSurfaceVariant"
+          label={strings.clear}
+          onPress={() => replaceInput('')}
+          style={styles.clear}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginBottom: 4 },
+  // The right margin leaves space for the clear button.
+  input: { minHeight: 108, maxHeight: 180, marginRight: 40, textAlignVertical: 'top' },
+  clear: { position: 'absolute', top: -SPACING.gap / 2, right: 0 },
+});

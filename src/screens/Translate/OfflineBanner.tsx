@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { STRINGS } from '@/constants/strings';
+import { SPACING } from '@/constants/theme';
+import { useIsOffline } from '@/hooks/useStores';
+import { useTheme } from '@/hooks/useTheme';
+
+export function OfflineBanner(): ReactNode {
+  const { colors } = useTheme();
+  const isOffline = useIsOffline();
+  if (!isOffline) return null;
+  return (
+    <Row
+      canWrap
+      accessible
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors.offlineBanner }]}
+    >
+      <Icon name="cloud-offline" size={20} color="onOfflineBanner" />
+      <AppText weight="bold" color="onOfflineBanner">
+        {STRINGS.translate.offlineTitle}
+      </AppText>
+      <AppText size="caption" color="onOfflineBanner">
+        {STRINGS.translate.offlineBody}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    justifyContent: 'flex-start',
+    marginHorizontal: SPACING.screen,
+    marginTop: SPACING.small,
+    marginBottom: 4,
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: 6,
+    borderRadius: 14,
+  },
+});

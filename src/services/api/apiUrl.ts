@@ -1,0 +1,7 @@
+/** Returns `apiUrl` if it is an https: URL. User text never travels unencrypted in a release. */
+export function requireHttpsUrl(apiUrl: string | undefined): string {
+  if (!apiUrl?.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must be an https: URL, but is ${JSON.stringify(apiUrl)}`);
+  }
+  return apiUrl;
+}
