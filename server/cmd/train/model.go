@@ -2,11 +2,10 @@ package main
 
 import (
 	"flag"
-	"slices"
-	"strings"
 
 	"github.com/schollz/progressbar/v3"
 
+	"mitthu/server/internal/grammar"
 	"mitthu/server/internal/training"
 )
 
@@ -21,9 +20,11 @@ func runModel(arguments []string) error {
 	if err != nil {
 		return err
 	}
-	negators := strings.Fields("नहीं नही न ना मत નથી નહીં નહિ નહી નહિં ન ના નહોતો નહોતી નહોતું નહોતા નહોતાં")
-	isNegation := func(word string) bool { return slices.Contains(negators, word) }
-	model := training.TrainModel(data, isNegation, func(stageName string) {
+	rules, err := grammar.Load()
+	if err != nil {
+		return err
+	}
+	model := training.TrainModel(data, rules.IsNegation, func(stageName string) {
 		progress.Describe(stageName)
 		_ = progress.Add(1) // A display error does not affect training.
 	})

@@ -1,6 +1,7 @@
 package builtin
 
 import (
+	"mitthu/server/internal/grammar"
 	"mitthu/server/internal/phrasetable"
 )
 
@@ -13,8 +14,19 @@ const (
 	unknownTargetFeature
 	cognateFeature
 	cognateProbabilityFeature
-	featureCount
+	unattestedFeature
+	unattestedLengthFeature
+	confidenceFeature
+	firstGrammarFeature
+	featureCount = firstGrammarFeature + 2*int(grammar.CandidateKindCount)
 )
+
+func getGrammarFeature(kind grammar.CandidateKind, isPreferred bool) int {
+	if isPreferred {
+		return firstGrammarFeature + 2*int(kind)
+	}
+	return firstGrammarFeature + 2*int(kind) + 1
+}
 
 // Vector holds one value or weight per feature. The language model's weight is fixed at 1.
 type Vector [featureCount]float32
@@ -39,6 +51,13 @@ func listFeatureNames() [featureCount]string {
 		unknownTargetFeature:                "unknown_target",
 		cognateFeature:                      "cognate",
 		cognateProbabilityFeature:           "cognate_probability",
+		unattestedFeature:                   "grammar_unattested",
+		unattestedLengthFeature:             "grammar_unattested_length",
+		confidenceFeature:                   "grammar_confidence",
+	}
+	for kind := range grammar.CandidateKindCount {
+		names[getGrammarFeature(kind, true)] = "grammar_preferred_" + kind.String()
+		names[getGrammarFeature(kind, false)] = "grammar_alternative_" + kind.String()
 	}
 	return names
 }

@@ -1,6 +1,7 @@
 package builtin
 
 import (
+	"mitthu/server/internal/decoder"
 	"mitthu/server/internal/indic"
 )
 
@@ -22,9 +23,11 @@ func (hypothesis Hypothesis) concatenate(next Hypothesis) Hypothesis {
 // ListHypotheses translates text with weights. The first result is the best translation, and the
 // others differ from it in one sentence, of which each has up to countPerSentence translations.
 func (translator *Translator) ListHypotheses(text string, from indic.Language, weights *Vector, countPerSentence int) []Hypothesis {
+	direction := *translator.directions[from]
+	direction.weights = weights
 	hypotheses := []Hypothesis{{}}
 	for _, tokens := range indic.SplitSentences(indic.Tokenize(text)) {
-		continuations := translator.directions[from].listSentenceHypotheses(tokens, weights, countPerSentence)
+		continuations := direction.translateSentence(tokens, nil, countPerSentence)
 		bestPrefix := hypotheses[0]
 		for index, prefix := range hypotheses {
 			hypotheses[index] = prefix.concatenate(continuations[0])
@@ -36,19 +39,11 @@ func (translator *Translator) ListHypotheses(text string, from indic.Language, w
 	return hypotheses
 }
 
-func (direction *direction) listSentenceHypotheses(tokens []indic.Token, weights *Vector, count int) []Hypothesis {
-	lattice := direction.analyzeSentence(tokens, nil)
-	if lattice == nil {
-		return []Hypothesis{{Text: renderUntranslated(tokens, direction.from.Other())}}
+func (lattice *lattice) makeHypothesis(path decoder.Path, text string) Hypothesis {
+	hypothesis := Hypothesis{Text: text}
+	for _, index := range path.OptionIndexes {
+		hypothesis.Features.AddScaled(&lattice.candidates[index].features, 1)
 	}
-	var hypotheses []Hypothesis
-	for _, path := range lattice.findPaths(weights, count) {
-		hypothesis := Hypothesis{Text: lattice.renderPath(path)}
-		for _, index := range path.OptionIndexes {
-			hypothesis.Features.AddScaled(&lattice.candidates[index].features, 1)
-		}
-		hypothesis.FixedScore = path.Score - weights.ComputeDotProduct(&hypothesis.Features)
-		hypotheses = append(hypotheses, hypothesis)
-	}
-	return hypotheses
+	hypothesis.FixedScore = path.Score - lattice.weights.ComputeDotProduct(&hypothesis.Features)
+	return hypothesis
 }

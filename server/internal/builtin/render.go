@@ -3,6 +3,7 @@ package builtin
 import (
 	"strings"
 
+	"mitthu/server/internal/grammar"
 	"mitthu/server/internal/indic"
 	"mitthu/server/internal/vocabulary"
 )
@@ -18,7 +19,7 @@ type renderer struct {
 	separator string
 }
 
-func renderSegments(sentence *sourceSentence, segments []segment, to indic.Language) string {
+func renderSegments(sentence *sourceSentence, segments []grammar.Segment, to indic.Language) string {
 	renderer := &renderer{sentence: sentence, to: to}
 	pending := listPassThroughIndexes(sentence)
 	for _, segment := range segments {

@@ -2,20 +2,16 @@ package builtin
 
 import (
 	"mitthu/server/internal/decoder"
+	"mitthu/server/internal/grammar"
 	"mitthu/server/internal/indic"
 	"mitthu/server/internal/vocabulary"
 )
 
-type segment struct {
-	Start, End int
-	Words      []string
-}
-
 // listSegments converts a path over morphs to whole source and target words. It merges
 // neighboring options where their boundary is inside a word on either side.
-func (lattice *lattice) listSegments(path decoder.Path) []segment {
+func (lattice *lattice) listSegments(path decoder.Path) []grammar.Segment {
 	sentence := lattice.sentence
-	segments := make([]segment, 0, len(path.OptionIndexes))
+	segments := make([]grammar.Segment, 0, len(path.OptionIndexes))
 	for _, index := range path.OptionIndexes {
 		option := lattice.options[index]
 		start, end := sentence.morphs[option.Start].WordIndex, min(sentence.morphs[option.End-1].WordIndex+1, len(sentence.words))
@@ -24,7 +20,7 @@ func (lattice *lattice) listSegments(path decoder.Path) []segment {
 			segments = segments[:len(segments)-1]
 		}
 		if len(segments) == 0 || segments[len(segments)-1].End == start && start < end && !startsWithSuffix {
-			segments = append(segments, segment{Start: start})
+			segments = append(segments, grammar.Segment{Start: start})
 		}
 		last := &segments[len(segments)-1]
 		last.End, last.Words = end, lattice.appendWords(last.Words, index)

@@ -9,8 +9,8 @@ import (
 	"strings"
 
 	"mitthu/server/data"
-	"mitthu/server/internal/decoder"
 	"mitthu/server/internal/glossary"
+	"mitthu/server/internal/grammar"
 	"mitthu/server/internal/indic"
 	"mitthu/server/internal/ngram"
 	"mitthu/server/internal/vocabulary"
@@ -26,6 +26,7 @@ type direction struct {
 	from           indic.Language
 	source, target *Statistics
 	weights        *Vector
+	grammar        *grammar.Grammar
 }
 
 // LoadTranslator loads the embedded model.
@@ -47,9 +48,13 @@ func ReadTranslator(directory fs.FS) (*Translator, error) {
 	if err != nil {
 		return nil, err
 	}
+	rules, err := grammar.Load()
+	if err != nil {
+		return nil, err
+	}
 	translator := &Translator{directions: map[indic.Language]*direction{}}
 	for _, from := range indic.Languages {
-		translator.directions[from] = &direction{from: from, source: model[from], target: model[from.Other()], weights: weights[from]}
+		translator.directions[from] = &direction{from: from, source: model[from], target: model[from.Other()], weights: weights[from], grammar: rules}
 	}
 	return translator, nil
 }
@@ -72,25 +77,27 @@ func (translator *Translator) Translate(ctx context.Context, text string, from i
 		if err := ctx.Err(); err != nil {
 			return "", err
 		}
-		if lattice := direction.analyzeSentence(tokens, terms); lattice != nil {
-			output.WriteString(lattice.renderPath(lattice.findPaths(direction.weights, 1)[0]))
-		} else {
-			output.WriteString(renderUntranslated(tokens, from.Other()))
-		}
+		output.WriteString(direction.translateSentence(tokens, terms, 1)[0].Text)
 	}
 	return output.String(), nil
 }
 
-// analyzeSentence collects the candidates of a sentence. It returns nil if there is nothing to translate.
-func (direction *direction) analyzeSentence(tokens []indic.Token, terms *glossary.Index) *lattice {
+// translateSentence returns between 1 and maxCount translations, best first.
+func (direction *direction) translateSentence(tokens []indic.Token, terms *glossary.Index, maxCount int) []Hypothesis {
+	to := direction.from.Other()
 	sentence := direction.encodeSentence(tokens, terms)
 	hasSourceWord := slices.ContainsFunc(tokens, func(token indic.Token) bool { return token.IsWordOf(direction.from) })
 	if !hasSourceWord && len(sentence.glossaryMatches) == 0 {
-		return nil
+		return []Hypothesis{{Text: renderUntranslated(tokens, to)}}
 	}
-	return direction.buildLattice(sentence)
-}
 
-func (lattice *lattice) renderPath(path decoder.Path) string {
-	return renderSegments(lattice.sentence, lattice.listSegments(path), lattice.from.Other())
+	lattice := direction.buildLattice(sentence)
+	defer lattice.release()
+	var hypotheses []Hypothesis
+	for _, path := range lattice.findPaths(maxCount) {
+		segments := lattice.listSegments(path)
+		lattice.applyAgreement(segments)
+		hypotheses = append(hypotheses, lattice.makeHypothesis(path, renderSegments(sentence, segments, to)))
+	}
+	return hypotheses
 }

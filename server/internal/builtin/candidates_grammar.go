@@ -1,0 +1,111 @@
+package builtin
+
+import (
+	"math"
+	"slices"
+	"strings"
+
+	"mitthu/server/internal/grammar"
+	"mitthu/server/internal/indic"
+	"mitthu/server/internal/ngram"
+	"mitthu/server/internal/vocabulary"
+)
+
+// maxDerivationLength bounds, in morphs, the search for a candidate's corpus statistics.
+const maxDerivationLength = 8
+
+func (lattice *lattice) addGrammarCandidates() {
+	lattice.analysis = lattice.grammar.Analyze(lattice.sentence.foldedWords, lattice.from, &latticeFallback{lattice: lattice})
+	for _, proposal := range lattice.analysis.Candidates {
+		lattice.addGrammarCandidate(proposal)
+	}
+}
+
+// addGrammarCandidate gives proposal a bonus on top of the statistics of the options that
+// produce the same words, or a penalty if there are no such options.
+func (lattice *lattice) addGrammarCandidate(proposal grammar.Candidate) {
+	added := candidate{words: proposal.Words}
+	if proposal.IsForced {
+		added.priority = forcedPriority
+	}
+	wordCount := float32(proposal.End - proposal.Start)
+	added.features[getGrammarFeature(proposal.Kind, proposal.IsPreferred)] = wordCount
+	if proposal.IsPreferred {
+		added.features[confidenceFeature] = wordCount * lattice.analysis.Confidence
+	}
+
+	start, end := lattice.sentence.morphOffsets[proposal.Start], lattice.sentence.morphOffsets[proposal.End]
+	ids := vocabulary.ListIDs(lattice.target.Vocabulary.EncodeText(strings.Join(proposal.Words, " ")))
+	if features, isFound := lattice.findDerivation(start, end, ids); isFound {
+		added.features.AddScaled(&features, 1)
+		lattice.appendOption(start, end, ids, &added)
+		return
+	}
+	added.features[unattestedFeature] = 1
+	added.features[unattestedLengthFeature] = float32(len(ids))
+	lattice.addCandidate(start, end, ids, &added)
+}
+
+// findDerivation returns the summed features of the best statistical options that translate the
+// morph range [start, end) as targetIDs.
+func (lattice *lattice) findDerivation(start, end int, targetIDs []vocabulary.ID) (best Vector, isFound bool) {
+	if start == end || end-start > maxDerivationLength {
+		return best, start == end && len(targetIDs) == 0
+	}
+	for index := lattice.optionOffsets[start]; index < lattice.optionOffsets[start+1]; index++ {
+		option := &lattice.options[index]
+		if option.End > end || !slices.Equal(option.Words, targetIDs[:min(len(option.Words), len(targetIDs))]) {
+			continue
+		}
+		if features, isComplete := lattice.findDerivation(option.End, end, targetIDs[len(option.Words):]); isComplete {
+			features.AddScaled(&lattice.candidates[index].features, 1)
+			if !isFound || lattice.weights.ComputeDotProduct(&features) > lattice.weights.ComputeDotProduct(&best) {
+				best, isFound = features, true
+			}
+		}
+	}
+	return best, isFound
+}
+
+// latticeFallback implements grammar.Fallback with the statistical options of the sentence.
+type latticeFallback struct {
+	*lattice
+	// ranges holds the morph range of each folded word and stem. It is built on first use.
+	ranges map[string][2]int
+}
+
+func (fallback *latticeFallback) SplitSuffix(word string) (stem, suffix string) {
+	return fallback.source.Vocabulary.SplitSuffix(word)
+}
+
+func (fallback *latticeFallback) TranslateWord(word string) string {
+	start, end := fallback.findRange(word)
+	bestIndex, bestScore := -1, float32(-math.MaxFloat32)
+	for index := fallback.optionOffsets[start]; index < fallback.optionOffsets[start+1]; index++ {
+		option := &fallback.options[index]
+		// The grammar adds its own case suffix, and expects no punctuation.
+		if option.End != end || slices.ContainsFunc(option.Words, vocabulary.IsSuffix) || slices.Contains(option.Words, vocabulary.Hyphen) {
+			continue
+		}
+		if logProbability, _ := fallback.target.Ngrams.ScoreWords(ngram.State{}, option.Words); option.Score+logProbability > bestScore {
+			bestIndex, bestScore = index, option.Score+logProbability
+		}
+	}
+	if bestIndex < 0 {
+		return indic.Transliterate(word, fallback.from.Other())
+	}
+	return strings.Join(fallback.appendWords(nil, bestIndex), " ")
+}
+
+// findRange returns an empty range if word is not in the sentence.
+func (fallback *latticeFallback) findRange(word string) (start, end int) {
+	if sentence := fallback.sentence; fallback.ranges == nil {
+		fallback.ranges = make(map[string][2]int, len(sentence.morphs))
+		for index, folded := range sentence.foldedWords {
+			start, end := sentence.morphOffsets[index], sentence.morphOffsets[index+1]
+			fallback.ranges[sentence.morphs[start].Text] = [2]int{start, start + 1}
+			fallback.ranges[folded] = [2]int{start, end}
+		}
+	}
+	return fallback.ranges[word][0], fallback.ranges[word][1]
+}
