@@ -10,6 +10,7 @@ import (
 
 var subcommands = subcommand.Table{
 	"chrf":      runChrF,
+	"speech":    runSpeech,
 	"spelling":  runSpelling,
 	"translate": runTranslate,
 	"words":     runWords,

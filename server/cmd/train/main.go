@@ -9,9 +9,10 @@ import (
 )
 
 var subcommands = subcommand.Table{
-	"model":    runModel,
-	"spelling": runSpelling,
-	"weights":  runWeights,
+	"model":     runModel,
+	"selection": runSelection,
+	"spelling":  runSpelling,
+	"weights":   runWeights,
 }
 
 func main() {
