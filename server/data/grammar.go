@@ -2,7 +2,7 @@ package data
 
 import "embed"
 
-// GrammarFiles holds the lexicon and the inflection and transfer tables.
+// GrammarFiles holds the lexicon, the inflection and transfer tables, and the selection model.
 //
-//go:embed lexicon/*.tsv grammar/*.tsv
+//go:embed lexicon grammar
 var GrammarFiles embed.FS

@@ -36,10 +36,24 @@ func (parsed *sentence) parseClauses() {
 		if current.verb != nil {
 			current.assignRoles(previousSubject)
 			previousSubject = current.subject
+			parsed.linkCorrelative(current.subject)
 		}
 		current.linkPredicates()
 		parsed.clauses = append(parsed.clauses, current)
 		start = index + 1
+	}
+}
+
+// linkCorrelative links a third-person pronoun to the noun that the previous clause relativizes.
+func (parsed *sentence) linkCorrelative(subject *unit) {
+	if subject == nil || !subject.is(morphology.Pronoun) || subject.isParticipant() || len(parsed.clauses) == 0 {
+		return
+	}
+	relative := parsed.clauses[len(parsed.clauses)-1].findFirst(func(candidate *unit) bool {
+		return candidate.is(morphology.Determiner) && candidate.hasTag(morphology.RelativeTag)
+	})
+	if relative != nil {
+		subject.antecedent = relative.controller
 	}
 }
 

@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"mitthu/server/internal/morphology"
+	"mitthu/server/internal/selection"
 	"mitthu/server/internal/table"
 )
 
@@ -22,6 +23,7 @@ const (
 	hortativeTag                                // A plural form with no subject is in the first person.
 	separableTag                                // An auxiliary that takes the negator directly: जाना नहीं चाहता.
 	stativeTag                                  // An auxiliary that describes a state.
+	passiveTag                                  // An auxiliary that makes the object the subject.
 	pastTag                                     // Past time reference.
 	futureTag                                   // Future time reference.
 	nonfiniteTag                                // Does not end a clause.
@@ -34,11 +36,13 @@ var constructionTagsByName = map[string]constructionTags{
 	"perfective": perfectiveTag, "transitive": transitiveTag, "obligation": obligationTag,
 	"experiencer": experiencerTag, "copula": copulaTag, "imperative": imperativeTag, "past": pastTag,
 	"future": futureTag, "nonfinite": nonfiniteTag, "attributive": attributiveTag, "final": finalTag,
-	"medial": medialTag, "separable": separableTag, "stative": stativeTag, "hortative": hortativeTag,
+	"medial": medialTag, "passive": passiveTag,
+	"separable": separableTag, "stative": stativeTag, "hortative": hortativeTag,
 }
 
 // construction is a row of the auxiliary or tense table.
 type construction struct {
+	id             selection.Feature
 	source, target verbPattern
 	tags           constructionTags
 	context        []string
@@ -71,7 +75,7 @@ func (rules *direction) loadConstructions(files fs.FS, path string) (constructio
 	constructions, rank := constructionTable{}, 0
 	err := rules.readRules(files, path, func(row table.Row, source, target string) (err error) {
 		rank++
-		rule := &construction{context: parseCues(row.Get("context")), rank: rank}
+		rule := &construction{id: selection.NewFeature(source, target, row.Get("tags")), context: parseCues(row.Get("context")), rank: rank}
 		if rule.source, err = parseVerbPattern(source, rules.source); err != nil {
 			return err
 		}

@@ -24,7 +24,7 @@ func (analysis *Analysis) ApplyAgreement(segments []Segment) {
 		hasChanged = parsed.adoptChosenNoun(current, output) || hasChanged
 	})
 	if hasChanged {
-		parsed.transfer()
+		parsed.transferAgreement()
 	}
 	parsed.visitUnits(segments, parsed.correctInflection)
 }
@@ -86,7 +86,7 @@ func (parsed *sentence) findTargetNoun(word string, expected *morphology.Lexeme)
 func (parsed *sentence) correctInflection(current *unit, output []Segment) {
 	form := current.targetForm
 	if current.isNominal() || current.postpositions != nil {
-		if form = current.postpositionForm; current.targetPostposition == nil || !current.targetPostposition.isAgreeing {
+		if form = current.dependentForm; current.targetPostposition == nil || !current.targetPostposition.isAgreeing {
 			return
 		}
 	}

@@ -10,6 +10,19 @@ import (
 	"mitthu/server/internal/morphology"
 )
 
+// generateSentence returns the grammar's own translation, without the decoder.
+func (parsed *sentence) generateSentence() []string {
+	var words []string
+	for index := range parsed.units {
+		if current := &parsed.units[index]; current.hasTranslation() {
+			words = append(words, parsed.generateWords(current)...)
+		} else {
+			words = append(words, parsed.fallback.TranslateWord(parsed.words[current.start]))
+		}
+	}
+	return words
+}
+
 // generateWords returns the target words of a unit.
 func (parsed *sentence) generateWords(current *unit) []string {
 	form := cmp.Or(current.targetForm, parsed.mapAgreement(current.agreement))
@@ -21,7 +34,7 @@ func (parsed *sentence) generateWords(current *unit) []string {
 		return strings.Fields(paradigm.Inflect(morphology.Base, form))
 	}
 
-	postpositionForm := cmp.Or(current.postpositionForm, parsed.mapAgreement(current.getModifierAgreement()))
+	postpositionForm := cmp.Or(current.dependentForm, parsed.mapAgreement(current.getModifierAgreement()))
 	text, remaining := parsed.fuseMarker(current, form, postpositionForm)
 	for _, word := range remaining {
 		inflected := word.Inflect(morphology.Base, postpositionForm)
@@ -66,7 +79,7 @@ func generateVerbGroup(verb *unit, form morphology.Agreement) []string {
 		form = innerForm
 	}
 
-	words := strings.Fields(verb.Target.Complement.Inflect(morphology.Base, innerForm))
+	words := strings.Fields(verb.Target.Complement.Inflect(morphology.Base, cmp.Or(verb.dependentForm, innerForm)))
 	for _, infix := range verb.infixes {
 		words = append(words, strings.Fields(infix.Lemma)...)
 	}

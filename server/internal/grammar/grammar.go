@@ -11,7 +11,11 @@ import (
 	"mitthu/server/data"
 	"mitthu/server/internal/indic"
 	"mitthu/server/internal/morphology"
+	"mitthu/server/internal/selection"
 )
+
+// SelectionFile is the path of the trained selection model in the data directory.
+const SelectionFile = "grammar/selection.bin"
 
 // Grammar holds the lexicon and the transfer rules. It is safe for concurrent use.
 type Grammar struct {
@@ -20,11 +24,13 @@ type Grammar struct {
 
 // direction holds the data for one source language.
 type direction struct {
+	id             selection.Feature
 	from           indic.Language
 	source, target *morphology.Dictionary
 	postpositions  postpositionTable
 	auxiliaries    constructionTable
 	tenses         constructionTable
+	weights        selection.Weights
 }
 
 // Load reads the embedded lexicon and grammar tables.
@@ -37,9 +43,17 @@ func loadFiles(files fs.FS) (*Grammar, error) {
 	if err != nil {
 		return nil, err
 	}
+	file, err := fs.ReadFile(files, SelectionFile)
+	if err != nil {
+		return nil, err
+	}
+	weights, err := selection.DecodeWeights(file)
+	if err != nil {
+		return nil, err
+	}
 	grammar := &Grammar{directions: map[indic.Language]*direction{}}
 	for from, source := range lexicon {
-		rules := &direction{from: from, source: source, target: lexicon[from.Other()]}
+		rules := &direction{id: selection.NewFeature(string(from)), from: from, source: source, target: lexicon[from.Other()], weights: weights}
 		if rules.postpositions, err = rules.loadPostpositions(files); err != nil {
 			return nil, err
 		}
@@ -75,9 +89,6 @@ type Fallback interface {
 // Analyze parses one sentence. words holds its folded tokens, without whitespace.
 func (grammar *Grammar) Analyze(words []string, from indic.Language, fallback Fallback) *Analysis {
 	parsed := newSentence(grammar.directions[from], words, fallback)
-	parsed.segment()
-	parsed.selectSenses()
-	parsed.parseClauses()
-	parsed.transfer()
+	parsed.analyze()
 	return &Analysis{Candidates: parsed.listCandidates(), Confidence: parsed.computeConfidence(), sentence: parsed}
 }

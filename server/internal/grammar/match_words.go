@@ -8,6 +8,7 @@ import (
 
 	"mitthu/server/internal/indic"
 	"mitthu/server/internal/morphology"
+	"mitthu/server/internal/selection"
 )
 
 // matchWords adds a match for each lexicon entry, other than a verb, that starts at start.
@@ -74,11 +75,17 @@ func (parsed *sentence) addWordMatch(start, end int, reading morphology.Reading,
 		}
 	}
 
-	if !match.is(morphology.Conjunction) && !match.is(morphology.Particle) && !match.is(morphology.Phrase) {
-		parsed.attachPostposition(&match, suffix)
+	marked := match
+	if !match.is(morphology.Conjunction) && !match.is(morphology.Particle) && !match.is(morphology.Phrase) && !match.hasTag(morphology.AdverbialTag) {
+		parsed.attachPostposition(&marked, suffix)
 	}
-	needsPostposition := suffix != "" || reading.Category == morphology.ObliqueStem
-	if match.postpositions != nil && !match.hasTag(morphology.AdverbialTag) || match.postpositions == nil && !needsPostposition {
+	isPronounHomograph := match.is(morphology.Determiner) && parsed.findReading(start, morphology.Pronoun) != nil
+	if marked.postpositions != nil && !isPronounHomograph {
+		parsed.addMatch(marked)
+	}
+	// Some postpositions are also adverbs: બેગ સાથે રાખો.
+	canStandAlone := marked.postpositions == nil || parsed.findReading(end, morphology.Adverb) != nil
+	if canStandAlone && suffix == "" && reading.Category != morphology.ObliqueStem {
 		parsed.addMatch(match)
 	}
 }
@@ -134,7 +141,7 @@ func isErgative(candidate *unit) bool {
 
 var (
 	punctuationLexeme = &morphology.Lexeme{PartOfSpeech: punctuation, Agreement: morphology.AnyAgreement}
-	unknownLexeme     = &morphology.Lexeme{PartOfSpeech: morphology.Name, Agreement: morphology.ThirdPerson}
+	unknownLexeme     = &morphology.Lexeme{PartOfSpeech: morphology.Name, Agreement: morphology.ThirdPerson, Class: selection.NewFeature("unknown")}
 	numberLexeme      = &morphology.Lexeme{PartOfSpeech: morphology.Numeral, Agreement: morphology.AnyAgreement}
 	numberOneLexeme   = &morphology.Lexeme{PartOfSpeech: morphology.Numeral, Agreement: morphology.Singular}
 )

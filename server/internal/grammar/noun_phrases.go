@@ -19,7 +19,7 @@ func (parsed *sentence) parseNounPhrases(current *clause) {
 	for index := range current.units {
 		current.resolveDemonstrative(index)
 		modifier := &current.units[index]
-		if !modifier.isModifier() || modifier.controller != nil {
+		if !modifier.isModifier() || modifier.controller != nil || modifier.hasTag(morphology.AdverbialTag) {
 			continue
 		}
 		head := current.findHead(index, modifier)

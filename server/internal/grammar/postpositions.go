@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"mitthu/server/internal/morphology"
+	"mitthu/server/internal/selection"
 	"mitthu/server/internal/table"
 )
 
@@ -20,6 +21,7 @@ const (
 
 // postposition is one language's side of a postpositionRule.
 type postposition struct {
+	id selection.Feature
 	// name is the last word, by which the lexicon's object= tags refer to the postposition.
 	name  string
 	words []morphology.Paradigm
@@ -99,6 +101,7 @@ func (loaded *postpositionTable) insertVariants(rule *postpositionRule, keys []s
 // parsePostposition parses patterns such as "के पास", "का~" and "(-ની) પાસે".
 func parsePostposition(notation string, dictionary *morphology.Dictionary) *postposition {
 	parsed := &postposition{
+		id:               selection.NewFeature(notation),
 		isMarkerOptional: strings.HasPrefix(notation, "("),
 		isAgreeing:       strings.HasSuffix(notation, agreeingMark),
 	}

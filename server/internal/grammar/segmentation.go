@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"slices"
 
+	"mitthu/server/internal/indic"
 	"mitthu/server/internal/morphology"
 )
 
@@ -60,6 +61,7 @@ func (parsed *sentence) selectBestMatch() unit {
 			bestIndex = index
 		}
 	}
+	bestIndex = parsed.chooseMatch(bestIndex)
 	best := parsed.matches[bestIndex]
 	for index := range parsed.matches {
 		if index != bestIndex && parsed.matches[index].end == best.end {
@@ -67,6 +69,37 @@ func (parsed *sentence) selectBestMatch() unit {
 		}
 	}
 	return best
+}
+
+// chooseMatch lets the selection model choose among the matches. Of the verb groups that differ only
+// in their translation, it sees the best one; selectSenses chooses among those later.
+func (parsed *sentence) chooseMatch(bestIndex int) int {
+	if len(parsed.matches) == 1 {
+		return 0
+	}
+	options, matchIndexes := parsed.options[:0], make([]int, 0, len(parsed.matches))
+	for index := range parsed.matches {
+		match := &parsed.matches[index]
+		isOutranked := false
+		for otherIndex := range parsed.matches {
+			other := &parsed.matches[otherIndex]
+			isOutranked = isOutranked || other.isSameVerbGroup(match) && other.outranks(match)
+		}
+		if !isOutranked || index == bestIndex {
+			options = append(options, option{label: match.Source.ID, class: match.getClass().Combine(parsed.id), end: match.end})
+			matchIndexes = append(matchIndexes, index)
+		}
+	}
+	parsed.options, parsed.context = options, parsed.context[:0]
+	if previous := parsed.getLastUnit(); previous != nil {
+		parsed.context = append(parsed.context, previousClassFeature.Combine(previous.getClass()))
+	}
+	return matchIndexes[parsed.choose(parsed.matches[0].start, options, slices.Index(matchIndexes, bestIndex))]
+}
+
+func (current *unit) isSameVerbGroup(other *unit) bool {
+	return current.tense != nil && other.tense != nil && current.end == other.end &&
+		(current.headword == other.headword || current.headword == nil || other.headword == nil)
 }
 
 // outranks breaks a tie between verb groups by fewer auxiliaries, and then by the order of the tense table.
@@ -87,15 +120,18 @@ func (parsed *sentence) scoreVerb(match *unit) int {
 	case match.hasConstruction(imperativeTag) && match.agreement.Requires(morphology.Singular) && match.end == match.start+1:
 		// The bare stem is often spelled like a noun or particle.
 		score = preferenceScore
-	case parsed.isClauseBoundary(match.end):
+	case parsed.isClauseBoundary(match.end), match.headword == nil && parsed.findReading(match.end, morphology.Verb) == nil:
 		score = finalVerbScore
 	default:
 		score = medialVerbScore
 	}
-	if match.hasTag(morphology.DerivedTag) {
+	// In मुझे जाना है, जाना cannot be the perfective of जानना, which needs an ergative subject.
+	lacksErgative := parsed.from == indic.Hindi && match.hasConstruction(perfectiveTag) && match.isTransitive(match.Source) &&
+		parsed.hasInOpenClause(isAgent) && !parsed.hasInOpenClause(isErgative)
+	if lacksErgative || match.hasTag(morphology.DerivedTag) {
 		score--
 	}
-	if match.headword != nil && match.Source.Complement == nil && parsed.isNominalHomograph(match) {
+	if match.Source.Complement == nil && parsed.isNominalHomograph(match) {
 		score += unlikelyScore
 	}
 	return score

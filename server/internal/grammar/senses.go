@@ -10,39 +10,61 @@ import (
 // maxCueDistance is the largest distance, in units, at which a context cue counts.
 const maxCueDistance = 8
 
-// selectSenses chooses each unit's construction and lexicon sense by the nearest context cue.
+// selectSenses chooses each unit's construction and lexicon sense. By default, the nearest context cue decides.
 func (parsed *sentence) selectSenses() {
 	for index := range parsed.units {
-		parsed.selectConstruction(index)
+		if parsed.units[index].tense != nil {
+			parsed.selectConstruction(index)
+		}
 	}
 	for index := range parsed.units {
-		current := &parsed.units[index]
-		if current.headword == nil {
-			continue
+		if headword := parsed.units[index].headword; headword != nil && len(headword.Senses) > 1 {
+			parsed.selectSense(index)
 		}
-		bestProximity := 0
-		for _, sense := range current.headword.Senses {
-			if proximity := parsed.measureCueProximity(index, sense.Context); proximity > bestProximity {
-				current.Sense, bestProximity = sense, proximity
-			}
+	}
+}
+
+func (parsed *sentence) selectSense(index int) {
+	current := &parsed.units[index]
+	// A pronoun keeps one translation throughout a sentence: તું and તારું, never તું and તમારું.
+	for earlier := max(0, index-maxClauseUnitCount); earlier < index && current.hasTag(morphology.PersonalTag); earlier++ {
+		if parsed.units[earlier].headword == current.headword {
+			current.Sense = parsed.units[earlier].Sense
+			return
 		}
-		if current.isNoun() && !current.agreement.Allows(current.Source.Agreement) {
-			current.agreement = current.Source.Agreement
+	}
+	options, defaultIndex, bestProximity := parsed.options[:0], 0, 0
+	for senseIndex, sense := range current.headword.Senses {
+		options = append(options, option{label: sense.Source.ID.Combine(sense.Target.ID), end: current.end})
+		if proximity := parsed.measureCueProximity(index, sense.Context); proximity > bestProximity {
+			defaultIndex, bestProximity = senseIndex, proximity
 		}
+	}
+	parsed.options = options
+	current.Sense = current.headword.Senses[parsed.chooseForUnit(index, options, defaultIndex)]
+	if current.isNoun() && !current.agreement.Allows(current.Source.Agreement) {
+		current.agreement = current.Source.Agreement
 	}
 }
 
 func (parsed *sentence) selectConstruction(index int) {
 	current := &parsed.units[index]
-	if current.tense == nil {
-		return
-	}
+	options := append(parsed.options[:0], option{label: current.tense.id, end: current.end})
+	alternativeIndexes, defaultIndex := []int{-1}, 0
 	for alternativeIndex := range current.alternatives {
-		tense := current.alternatives[alternativeIndex].tense
-		if tense != nil && parsed.measureCueProximity(index, tense.context) > 0 {
-			current.swapReading(alternativeIndex)
-			return
+		alternative := &current.alternatives[alternativeIndex]
+		if !alternative.isSameVerbGroup(current) {
+			continue
 		}
+		if defaultIndex == 0 && parsed.measureCueProximity(index, alternative.tense.context) > 0 {
+			defaultIndex = len(options)
+		}
+		options = append(options, option{label: alternative.tense.id, end: current.end})
+		alternativeIndexes = append(alternativeIndexes, alternativeIndex)
+	}
+	parsed.options = options
+	if chosen := parsed.chooseForUnit(index, options, defaultIndex); chosen > 0 {
+		current.swapReading(alternativeIndexes[chosen])
 	}
 }
 

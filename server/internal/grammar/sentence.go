@@ -7,6 +7,7 @@ import (
 
 	"mitthu/server/internal/indic"
 	"mitthu/server/internal/morphology"
+	"mitthu/server/internal/selection"
 )
 
 const hyphen = "-"
@@ -29,14 +30,44 @@ type sentence struct {
 	clauses  []clause
 	// matches collects the readings that start at the word being segmented.
 	matches []unit
+
+	wordFeatures []wordFeatures
+	// options, context and features are buffers that each choice reuses.
+	options           []option
+	context, features []selection.Feature
+	// observe, which is set only in training, sees each choice and returns the option to take.
+	observe func(decision selection.Decision) int
 }
 
 func newSentence(rules *direction, words []string, fallback Fallback) *sentence {
-	readings := make([][]morphology.Reading, len(words))
-	for index, word := range words {
-		readings[index] = rules.source.FindReadings(word)
+	const contextCapacity = 32
+	parsed := &sentence{
+		direction:    rules,
+		fallback:     fallback,
+		words:        words,
+		readings:     make([][]morphology.Reading, len(words)),
+		wordFeatures: make([]wordFeatures, len(words)),
+		context:      make([]selection.Feature, 0, contextCapacity),
 	}
-	return &sentence{direction: rules, fallback: fallback, words: words, readings: readings}
+	for index, word := range words {
+		parsed.readings[index] = rules.source.FindReadings(word)
+		features := wordFeatures{word: selection.NewFeature(word)}
+		if len(parsed.readings[index]) > 0 {
+			features.class = parsed.readings[index][0].Class
+		} else if !parsed.isPunctuation(index) {
+			features.class = unknownLexeme.Class
+		}
+		parsed.wordFeatures[index] = features
+	}
+	return parsed
+}
+
+func (parsed *sentence) analyze() {
+	parsed.segment()
+	parsed.selectSenses()
+	parsed.parseClauses()
+	parsed.transferCase()
+	parsed.transferAgreement()
 }
 
 // getWord returns the word at index, or "" outside the sentence.
@@ -84,7 +115,8 @@ func (parsed *sentence) isClauseBoundary(index int) bool {
 	}
 	isTagQuestion := parsed.findReading(index, morphology.Particle) != nil && parsed.isPunctuation(index+1)
 	return isTagQuestion || slices.ContainsFunc(parsed.readings[index], func(reading morphology.Reading) bool {
-		return reading.PartOfSpeech == morphology.Conjunction || reading.HasTag(morphology.RelativeTag)
+		return reading.PartOfSpeech == morphology.Conjunction || reading.HasTag(morphology.RelativeTag) ||
+			reading.HasTag(morphology.PersonalTag) && reading.Category == morphology.Base && reading.Agreement.Requires(morphology.ThirdPerson)
 	})
 }
 

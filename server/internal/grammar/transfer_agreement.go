@@ -5,8 +5,15 @@ import (
 	"mitthu/server/internal/morphology"
 )
 
-// transferAgreement sets the target form of the clause's nominals, then of the words they control.
-func (parsed *sentence) transferAgreement(current *clause) {
+// transferAgreement sets the target form of every unit.
+func (parsed *sentence) transferAgreement() {
+	for index := range parsed.clauses {
+		parsed.transferControllers(&parsed.clauses[index])
+		parsed.transferDependents(&parsed.clauses[index])
+	}
+}
+
+func (parsed *sentence) transferControllers(current *clause) {
 	for index := range current.units {
 		switch head := &current.units[index]; {
 		case head.is(morphology.Pronoun):
@@ -19,16 +26,22 @@ func (parsed *sentence) transferAgreement(current *clause) {
 			head.targetConcord = parsed.mapAgreement(morphology.AnyAgreement)
 		}
 	}
+}
+
+func (parsed *sentence) transferDependents(current *clause) {
 	for index := range current.units {
 		dependent := &current.units[index]
 		concord := parsed.mapAgreement(dependent.getModifierAgreement())
 		if dependent.controller != nil {
 			concord = dependent.controller.targetConcord
 		}
-		dependent.postpositionForm = concord
+		dependent.dependentForm = concord
 		switch {
 		case dependent == current.verb:
 			dependent.targetForm = parsed.findVerbConcord(current)
+			dependent.dependentForm = parsed.findComplementConcord(current)
+		case dependent.hasTag(morphology.AdverbialTag) && dependent.controller == nil && current.verb != nil:
+			dependent.targetForm = parsed.findComplementConcord(current)
 		case dependent.isNominal():
 		case dependent.postpositions != nil && (!dependent.isGenitive() || len(dependent.targetPostposition.words) > 0):
 			dependent.targetForm = ignoreCase(parsed.mapAgreement(dependent.agreement)) & morphology.Oblique
@@ -50,6 +63,9 @@ func (parsed *sentence) transferPronoun(pronoun *unit) {
 	}
 	pronoun.targetForm = resolve(agreement & gender)
 	pronoun.targetConcord = pronoun.targetForm
+	if pronoun.antecedent != nil {
+		pronoun.targetConcord = pronoun.antecedent.targetConcord
+	}
 }
 
 func (parsed *sentence) transferNoun(noun *unit) {
@@ -126,7 +142,7 @@ func (parsed *sentence) findVerbConcord(current *clause) morphology.Agreement {
 		if object := current.findMarkedDirectObject(); object != nil {
 			return ignoreCase(object.targetConcord).Project(morphology.Gender) & object.targetConcord.Project(morphology.Number) & morphology.ThirdPerson & morphology.Direct
 		}
-	case agreesWithObject && (current.findMarkedDirectObject() != nil || !verb.hasMarkedSubject(verb.Source)):
+	case agreesWithObject && (current.findMarkedDirectObject() != nil || !verb.hasMarkedSubject(verb.Source) || verb.hasConstruction(obligationTag)):
 		return parsed.mapAgreement(morphology.AnyAgreement)
 	}
 	if verb.Source.HasGender() && verb.agreement.Allows(verb.Source.Agreement&morphology.ThirdPerson) {
@@ -144,6 +160,21 @@ func (parsed *sentence) inferOmittedPerson(current *clause) morphology.Agreement
 		return morphology.FirstPerson
 	}
 	return morphology.AnyAgreement
+}
+
+// findComplementConcord returns the agreement of an adjective that forms part of the predicate. It
+// describes the object of a transitive verb (કામ પૂરું કરો), and otherwise the subject (પાછા આવો).
+func (parsed *sentence) findComplementConcord(current *clause) morphology.Agreement {
+	verb := current.verb
+	switch isTransitive := verb.Target.HasTag(morphology.ErgativeTag); {
+	case isTransitive && current.object != nil:
+		return ignoreCase(current.object.targetConcord) & morphology.Direct
+	case isTransitive && !verb.hasConstruction(passiveTag) && !verb.hasMarkedSubject(verb.Target):
+		return parsed.mapAgreement(morphology.AnyAgreement)
+	case !isTransitive && verb.hasMarkedSubject(verb.Target) && current.object == nil && parsed.from == indic.Hindi:
+		return morphology.Masculine & morphology.Plural
+	}
+	return parsed.findVerbConcord(current)
 }
 
 // getSubjectConcord makes conjoined people plural. Conjoined things agree with the nearest one.

@@ -10,8 +10,8 @@ import (
 // hindiReflexive is the lemma whose genitive is अपना.
 const hindiReflexive = "ख़ुद"
 
-// transfer sets the target postposition and form of every unit from the current senses.
-func (parsed *sentence) transfer() {
+// transferCase sets the target postposition of every unit.
+func (parsed *sentence) transferCase() {
 	for clauseIndex := range parsed.clauses {
 		current := &parsed.clauses[clauseIndex]
 		for index := range current.units {
@@ -20,7 +20,6 @@ func (parsed *sentence) transfer() {
 			parsed.transferObjectMarker(current, index)
 		}
 		parsed.transferSubjectCase(current)
-		parsed.transferAgreement(current)
 	}
 }
 

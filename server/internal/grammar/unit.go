@@ -24,15 +24,17 @@ type unit struct {
 	alternatives []unit
 
 	// controller is the unit that this one, or its postposition, agrees with.
-	controller                            *unit
+	controller *unit
+	// antecedent is the relativized noun that a correlative pronoun stands for: जो पता … वह.
+	antecedent                            *unit
 	isQuantified, isConjoined, isVocative bool
 
 	// targetForm is the form of the unit's own word, and targetConcord is what it imposes on the
 	// units that it controls. Zero means unknown.
 	targetForm, targetConcord morphology.Agreement
 	targetPostposition        *postposition
-	// postpositionForm is the form of an agreeing target postposition. Zero means unknown.
-	postpositionForm morphology.Agreement
+	// dependentForm is the form of an agreeing postposition or of a verb's adjective complement.
+	dependentForm morphology.Agreement
 }
 
 // verbGroup describes a main verb with its auxiliaries.

@@ -4,6 +4,8 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+
+	"mitthu/server/internal/selection"
 )
 
 // PartOfSpeech is the word class of a lexicon row.
@@ -85,6 +87,8 @@ type Lexeme struct {
 	Key          string // Lemma folded for lookup.
 	PartOfSpeech PartOfSpeech
 	Tags         Tags
+	// ID identifies the lemma to the selection model, and Class its part of speech with its main tags.
+	ID, Class selection.Feature
 	// Agreement holds the inherent features of a nominal, or of a multi-word verb's complement.
 	Agreement Agreement
 	// ObjectMarker is the postposition that a verb requires on its object, if it is unusual.
@@ -123,6 +127,9 @@ func (lexeme *Lexeme) parseTags(notation string) error {
 			return fmt.Errorf("lemma %q has the unknown or contradictory tag %q", lexeme.Lemma, name)
 		}
 	}
+	const classTags = PersonTag | TimeTag | PlaceTag | ErgativeTag | MotionTag
+	lexeme.ID = selection.NewFeature(lexeme.Key, string(lexeme.PartOfSpeech))
+	lexeme.Class = selection.NewFeature(string(lexeme.PartOfSpeech)).Combine(selection.Feature(lexeme.Tags & classTags))
 	if lexeme.HasTag(PluralTag) {
 		lexeme.Agreement &= Plural
 	}
