@@ -1,20 +1,16 @@
-import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 
-import { TRANSITION } from '@/constants/theme';
+import { MotionView } from './MotionView';
 
 const START_OFFSET = 20;
 
 /** Fades its children in from below. */
-export function FadeIn(
-  props: Pick<ViewProps, 'children' | 'style' | 'onLayout' | 'testID'>,
-): ReactNode {
+export function FadeIn(props: ViewProps): ReactNode {
   return (
-    <MotiView
+    <MotionView
       from={{ opacity: 0, translateY: START_OFFSET }}
       animate={{ opacity: 1, translateY: 0 }}
-      transition={{ opacity: TRANSITION, translateY: TRANSITION }}
       {...props}
     />
   );

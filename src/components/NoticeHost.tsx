@@ -6,12 +6,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
+  ANIMATION_DURATION_MS,
   MIN_TARGET_SIZE,
   RADII,
   SHADOWS,
   SPACING,
   TAB_BAR_HEIGHT,
-  TRANSITION,
 } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Notice } from '@/services/notices';
@@ -59,7 +59,7 @@ export function NoticeHost(): ReactNode {
     <FlashMessage
       position="top"
       animated={!isMotionReduced}
-      animationDuration={TRANSITION.duration}
+      animationDuration={ANIMATION_DURATION_MS}
       MessageComponent={NoticeBar}
     />
   );

@@ -58,8 +58,7 @@ export const RADII = { badge: 8, button: 16, card: 18, sheet: 28, tabBar: 30, ro
 export const SPACING = { small: 8, gap: 12, screen: 16 };
 export const MIN_TARGET_SIZE = 48;
 export const TAB_BAR_HEIGHT = 68;
-/** The duration is in milliseconds. Reanimated skips a transition under reduced motion. */
-export const TRANSITION = { type: 'timing', duration: 200 } as const;
+export const ANIMATION_DURATION_MS = 200;
 
 export const FONT_FAMILIES = {
   hi: { regular: 'Mukta_400Regular', semibold: 'Mukta_600SemiBold', bold: 'Mukta_700Bold' },

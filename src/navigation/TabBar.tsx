@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
@@ -55,7 +56,8 @@ function Tab({ name, isSelected, onPress }: TabProps): ReactNode {
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const { colors } = useTheme();
   return (
     <View role="navigation" style={{ backgroundColor: colors.background }}>

@@ -75,7 +75,7 @@ export function createVoiceInputStore({
     }
 
     function runRecorderTask(task: () => Promise<void>): Promise<void> {
-      return recorderTasks.enqueue(task).catch(() => showOutcome('recording_failed'));
+      return recorderTasks.enqueue(task).catch(() => get().endVoiceInput('recording_failed'));
     }
 
     /** Returns null if no recorder is active. */
@@ -119,8 +119,9 @@ export function createVoiceInputStore({
           }
           speech.getState().stopSpeech();
           deleteRecording();
-          await startRecorder(recorder);
+          // A recorder that fails to start must be stopped too, or it cannot be prepared again.
           activeRecorder = recorder;
+          await startRecorder(recorder);
           limitTimer = setTimeout(() => void get().finishRecording(), MAX_RECORDING_MS);
           showStage('recording');
         }),

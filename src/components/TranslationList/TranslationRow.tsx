@@ -37,8 +37,15 @@ export const TranslationRow = memo(function TranslationRow({
   const swipeable = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useRecyclingState(false, [record.id]);
 
-  // The list reuses this component for other records, which must not appear swiped.
-  useLayoutEffect(() => swipeable.current?.reset(), [record.id]);
+  // The list reuses this component for other records, which must not stay swiped. `reset` moves
+  // the row back at once; only `close` also ends the swipeable's interception of taps.
+  useLayoutEffect(() => {
+    const methods = isSwiped ? swipeable.current : null;
+    return () => {
+      methods?.reset();
+      methods?.close();
+    };
+  }, [isSwiped]);
 
   function renderRemoveAction(): ReactNode {
     return (

@@ -1,10 +1,10 @@
-import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MotionView } from '@/components/MotionView';
 import { TitledText } from '@/components/TitledText';
 import { Touchable } from '@/components/Touchable';
-import { RADII, SPACING, TRANSITION } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { useSettings } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -37,9 +37,8 @@ export function SwitchSetting({ name, title, body }: Props): ReactNode {
       <View
         style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.inactiveTrack }]}
       >
-        <MotiView
+        <MotionView
           animate={{ translateX: isOn ? THUMB_TRAVEL : 0 }}
-          transition={{ translateX: TRANSITION }}
           style={[styles.thumb, { backgroundColor: colors.onAccent }]}
         />
       </View>

@@ -1,13 +1,13 @@
-import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { MotionView } from '@/components/MotionView';
 import { Row } from '@/components/Row';
 import { LANGUAGES } from '@/constants/languages';
 import { STRINGS } from '@/constants/strings';
-import { RADII, TRANSITION } from '@/constants/theme';
+import { RADII } from '@/constants/theme';
 import type { Language } from '@/domain/language';
 import { useDraft, useLanguagePair } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
@@ -59,10 +59,7 @@ export function LanguageBar(): ReactNode {
   return (
     <Row>
       <LanguageLabel language={sourceLang} formatLabel={STRINGS.translate.sourceLabel} />
-      <MotiView
-        animate={{ scaleX: sourceLang === 'hi' ? 1 : -1 }}
-        transition={{ scaleX: TRANSITION }}
-      >
+      <MotionView animate={{ scaleX: sourceLang === 'hi' ? 1 : -1 }}>
         <Button
           isIconOnly
           variant="elevated"
@@ -70,7 +67,7 @@ export function LanguageBar(): ReactNode {
           label={STRINGS.translate.swap}
           onPress={swapDirection}
         />
-      </MotiView>
+      </MotionView>
       <LanguageLabel language={targetLang} formatLabel={STRINGS.translate.targetLabel} />
     </Row>
   );

@@ -9,7 +9,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FadeIn } from '@/components/FadeIn';
-import { RADII, SPACING, TRANSITION } from '@/constants/theme';
+import { ANIMATION_DURATION_MS, RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 const DISMISS_DISTANCE = 80;
@@ -30,7 +30,7 @@ export function BottomSheet({ label, onDismiss, children }: Props): ReactNode {
     onUpdate: ({ translationY }) => dragDistance.set(Math.max(0, translationY)),
     onDeactivate: ({ translationY }) => {
       if (translationY > DISMISS_DISTANCE) onDismiss();
-      else dragDistance.set(withTiming(0, TRANSITION));
+      else dragDistance.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
     },
   });
 

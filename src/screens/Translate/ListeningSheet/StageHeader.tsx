@@ -1,14 +1,14 @@
-import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Mascot } from '@/components/Mascot';
+import { MotionView } from '@/components/MotionView';
 import { LANGUAGES } from '@/constants/languages';
 import { useLanguagePair } from '@/hooks/useStores';
 
-const PULSE_TRANSITION = { type: 'timing', duration: 700, loop: true } as const;
+const PULSE_DURATION_MS = 700;
 
 /** The mascot, the title of the stage and the recognition language. */
 export function StageHeader({ title }: { title: string }): ReactNode {
@@ -16,13 +16,14 @@ export function StageHeader({ title }: { title: string }): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
     <>
-      <MotiView
+      <MotionView
         from={{ scale: isMotionReduced ? 1 : 0.92 }}
         animate={{ scale: 1 }}
-        transition={{ scale: PULSE_TRANSITION }}
+        isLooping
+        durationMs={PULSE_DURATION_MS}
       >
         <Mascot size={88} />
-      </MotiView>
+      </MotionView>
       <AppText isCentered role="heading" size="heading" weight="bold">
         {title}
       </AppText>
