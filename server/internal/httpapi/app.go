@@ -26,8 +26,9 @@ const (
 
 	// maxJSONBodySize holds the longest text with every character escaped.
 	maxJSONBodySize = 128 << 10
-	// maxBodySize holds the largest recording and its multipart headers.
-	maxBodySize = transcription.MaxRecordingSize + 16<<10
+	// maxBodySize has a margin, so that an oversized recording is read and receives its 413.
+	// Above it the connection closes at once, and a client that is still sending can see a reset.
+	maxBodySize = 2 * transcription.MaxRecordingSize
 	// maxHeaderSize leaves room for the headers that proxies add.
 	maxHeaderSize = 8 << 10
 

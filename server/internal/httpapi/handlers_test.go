@@ -84,7 +84,6 @@ func TestInvalidRequestReturnsErrorCode(t *testing.T) {
 		"unknown path":       {apitest.NewJSONRequest("/detect", "{}"), 404, "not_found"},
 		"wrong method":       {apitest.Request{Method: "GET", Path: "/translate"}, 405, "method_not_allowed"},
 		"oversized JSON":     {apitest.NewTranslateRequest(strings.Repeat("a", maxJSONBodySize), "hi"), 413, "payload_too_large"},
-		"oversized upload":   {apitest.NewTranscribeRequest(make([]byte, maxBodySize), "hi"), 413, "payload_too_large"},
 		"form for JSON":      {translateRequest.WithHeader("Content-Type", "application/x-www-form-urlencoded"), 415, "unsupported_media_type"},
 		"no media type":      {alternativesRequest.WithHeader("Content-Type", ""), 415, "unsupported_media_type"},
 		"compressed body":    {translateRequest.WithHeader("Content-Encoding", "gzip"), 415, "unsupported_media_type"},

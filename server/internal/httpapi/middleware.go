@@ -23,7 +23,8 @@ const ipv6SubscriberPrefixLength = 64
 func logSuccess(logger *slog.Logger) fiber.Handler {
 	return func(c fiber.Ctx) error {
 		err := c.Next()
-		if err == nil {
+		// Fiber also runs middleware, with only the status set, for a request that it failed to read.
+		if err == nil && c.Response().StatusCode() < fiber.StatusBadRequest {
 			logRequest(c, logger, slog.LevelInfo)
 		}
 		return err

@@ -59,6 +59,9 @@ func NewService(decoder Decoder, recognizers map[indic.Language]Recognizer) *Ser
 // Transcribe returns the speech in recording, in the script of language. The text is empty
 // for silence and for speech that the model writes in an unrelated script.
 func (s *Service) Transcribe(ctx context.Context, recording []byte, language indic.Language) (string, error) {
+	if len(recording) > MaxRecordingSize {
+		return "", ErrAudioTooLarge
+	}
 	recognizer, isConfigured := s.recognizers[language]
 	if !isConfigured {
 		return "", ErrNotConfigured
@@ -82,9 +85,6 @@ func (s *Service) Transcribe(ctx context.Context, recording []byte, language ind
 }
 
 func (s *Service) decodeRecording(ctx context.Context, recording []byte, deadline time.Time) (PCM, error) {
-	if len(recording) > MaxRecordingSize {
-		return nil, ErrAudioTooLarge
-	}
 	ctx, cancel := context.WithDeadline(ctx, deadline)
 	defer cancel()
 	audio, err := s.decoder.Decode(ctx, recording)
