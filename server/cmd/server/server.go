@@ -8,17 +8,12 @@ import (
 	"log/slog"
 	"net"
 	"syscall"
-	"time"
-
-	"github.com/gofiber/fiber/v3"
 
 	"mitthu/server/internal/config"
 	"mitthu/server/internal/httpapi"
 	"mitthu/server/internal/postgres"
 	"mitthu/server/internal/translation"
 )
-
-const shutdownTimeout = httpapi.MaxRequestTimeout + time.Second
 
 // runServer serves until ctx is done, then waits for the requests in flight.
 func runServer(ctx context.Context, environment []string, logger *slog.Logger, loadModels func() (builtinModels, error)) error {
@@ -44,17 +39,6 @@ func runServer(ctx context.Context, environment []string, logger *slog.Logger, l
 	if err != nil {
 		return fmt.Errorf("load the built-in model: %w", err)
 	}
-	app := httpapi.NewApp(httpapi.Services{
-		Translator:  newTranslationService(settings, models, database, glossaryCache, logger),
-		Speller:     models.speller,
-		Transcriber: transcriber,
-	}, httpapi.Options{
-		Logger:             logger,
-		TrustedProxies:     settings.TrustedProxies,
-		AllowedOrigins:     settings.CORSAllowedOrigins,
-		RateLimitPerMinute: settings.RateLimitPerMinute,
-	})
-
 	listener, err := openListener(settings)
 	if err != nil {
 		return err
@@ -63,10 +47,15 @@ func runServer(ctx context.Context, environment []string, logger *slog.Logger, l
 	logger.Info("listening", "address", listener.Addr().String(), "tls", settings.TLSCertFile != "")
 	go glossaryCache.RunRefreshLoop(ctx, logger)
 
-	return app.Listener(listener, fiber.ListenConfig{
-		GracefulContext:       ctx,
-		ShutdownTimeout:       shutdownTimeout,
-		DisableStartupMessage: true,
+	return httpapi.Serve(ctx, listener, httpapi.Services{
+		Translator:  newTranslationService(settings, models, database, glossaryCache, logger),
+		Speller:     models.speller,
+		Transcriber: transcriber,
+	}, httpapi.Options{
+		Logger:             logger,
+		TrustedProxies:     settings.TrustedProxies,
+		AllowedOrigins:     settings.CORSAllowedOrigins,
+		RateLimitPerMinute: settings.RateLimitPerMinute,
 	})
 }
 

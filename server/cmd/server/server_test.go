@@ -4,7 +4,6 @@ import (
 	"crypto/x509"
 	"encoding/pem"
 	"log/slog"
-	"net"
 	"net/http"
 	"net/http/httptest"
 	"os"
@@ -16,6 +15,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"mitthu/server/internal/apitest"
 	"mitthu/server/internal/modeltest"
 	"mitthu/server/internal/postgres/postgrestest"
 )
@@ -69,23 +69,12 @@ func TestShutdownCompletesRequestInFlight(t *testing.T) {
 	}()
 	go func() {
 		defer close(listenerClosed)
-		waitUntilRefused(server.address)
+		apitest.WaitUntilRefused(server.address)
 		assert.Empty(t, shutdownResult, "runServer returned before the request completed")
 	}()
 
 	assert.Equal(t, chatOutput, server.Send(t, translateRequest).Output)
 	assert.NoError(t, <-shutdownResult)
-}
-
-func waitUntilRefused(address string) {
-	for {
-		connection, err := net.Dial("tcp", address)
-		if err != nil {
-			return
-		}
-		connection.Close()
-		time.Sleep(10 * time.Millisecond)
-	}
 }
 
 func TestServerUsesTLSCertificate(t *testing.T) {

@@ -6,10 +6,12 @@ import (
 	"encoding/json"
 	"io"
 	"mime/multipart"
+	"net"
 	"net/http"
 	"strings"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -142,4 +144,16 @@ func validateResponse(ctx context.Context, request Request, response Response) e
 		Body:    io.NopCloser(strings.NewReader(response.Body)),
 		Options: &openapi3filter.Options{IncludeResponseStatus: true},
 	})
+}
+
+// WaitUntilRefused returns once the listener at address is closed.
+func WaitUntilRefused(address string) {
+	for {
+		connection, err := net.Dial("tcp", address)
+		if err != nil {
+			return
+		}
+		connection.Close()
+		time.Sleep(10 * time.Millisecond)
+	}
 }

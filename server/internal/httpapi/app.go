@@ -4,6 +4,7 @@ package httpapi
 //go:generate go tool oapi-codegen -config oapi-codegen.yaml ../../openapi.yaml
 
 import (
+	"context"
 	"log/slog"
 	"time"
 
@@ -17,8 +18,8 @@ import (
 const (
 	// textRequestTimeout is just below the app's timeout of 10 s.
 	textRequestTimeout = 9 * time.Second
-	// MaxRequestTimeout is the deadline of the longest recording. Shutdown must wait for it.
-	MaxRequestTimeout = textRequestTimeout + transcription.MaxDuration
+	// maxRequestTimeout is the deadline of the longest recording. Shutdown must wait for it.
+	maxRequestTimeout = textRequestTimeout + transcription.MaxDuration
 
 	readTimeout  = 60 * time.Second
 	writeTimeout = 10 * time.Second
@@ -46,8 +47,7 @@ type Options struct {
 	RateLimitPerMinute int
 }
 
-// NewApp returns the Fiber application that exposes services.
-func NewApp(services Services, options Options) *fiber.App {
+func newApp(serverContext context.Context, services Services, options Options) *fiber.App {
 	app := fiber.New(fiber.Config{
 		ErrorHandler:   newErrorHandler(options.Logger),
 		Immutable:      true,
@@ -66,9 +66,8 @@ func NewApp(services Services, options Options) *fiber.App {
 		EnableIPValidation: true,
 	})
 	app.Server().SecureErrorLogMessage = true
-	app.Server().CloseOnShutdown = true
 
-	app.Use(logSuccess(options.Logger), recoverer.New(recoverer.Config{PanicHandler: describePanic}))
+	app.Use(disableKeepAliveAfter(serverContext), logSuccess(options.Logger), recoverer.New(recoverer.Config{PanicHandler: describePanic}))
 	if len(options.AllowedOrigins) > 0 {
 		app.Use(cors.New(cors.Config{
 			AllowOrigins:  options.AllowedOrigins,
@@ -83,7 +82,7 @@ func NewApp(services Services, options Options) *fiber.App {
 	rateLimit := options.RateLimitPerMinute
 	app.Post("/translate", limitRate(rateLimit), requireJSONBody, setRequestContext(textRequestTimeout))
 	app.Post("/alternatives", limitRate(rateLimit), requireJSONBody)
-	app.Post("/transcribe", limitRate(rateLimit), requireMultipartBody, setRequestContext(MaxRequestTimeout))
+	app.Post("/transcribe", limitRate(rateLimit), requireMultipartBody, setRequestContext(maxRequestTimeout))
 	RegisterHandlers(app, NewStrictHandler(handlers{services}, nil))
 	return app
 }

@@ -7,7 +7,6 @@ import (
 	"net"
 	"testing"
 
-	"github.com/gofiber/fiber/v3"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -44,13 +43,12 @@ func (f fakeServices) Transcribe(_ context.Context, recording []byte, language i
 func startApp(t *testing.T, services fakeServices, options Options) apitest.Client {
 	t.Helper()
 	options.Logger = slog.New(slog.DiscardHandler)
-	app := NewApp(Services{Translator: services, Speller: services, Transcriber: services}, options)
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 
 	result := make(chan error)
 	go func() {
-		result <- app.Listener(listener, fiber.ListenConfig{GracefulContext: t.Context(), DisableStartupMessage: true})
+		result <- Serve(t.Context(), listener, Services{Translator: services, Speller: services, Transcriber: services}, options)
 	}()
 	t.Cleanup(func() { assert.NoError(t, <-result) })
 	return apitest.NewClient("http://" + listener.Addr().String())

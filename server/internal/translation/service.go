@@ -85,9 +85,9 @@ func (s *Service) Translate(ctx context.Context, text string, from indic.Languag
 	if err := validateText(text); err != nil {
 		return "", err
 	}
-	text, err := s.dependencies.Romanized.ConvertRomanized(text, from)
+	text, err := s.convertRomanized(ctx, text, from)
 	if err != nil {
-		return "", ErrUnsupportedLanguage
+		return "", err
 	}
 	source := newSourceText(text, from, s.dependencies.Glossary.GetIndex())
 
@@ -103,6 +103,19 @@ func (s *Service) Translate(ctx context.Context, text string, from indic.Languag
 		return "", fmt.Errorf("%w: %w", ErrModelUnavailable, err)
 	}
 	return output, nil
+}
+
+func (s *Service) convertRomanized(ctx context.Context, text string, from indic.Language) (string, error) {
+	if err := s.builtinSemaphore.Acquire(ctx, 1); err != nil {
+		return "", fmt.Errorf("%w: %w", ErrModelUnavailable, err)
+	}
+	defer s.builtinSemaphore.Release(1)
+
+	converted, err := s.dependencies.Romanized.ConvertRomanized(text, from)
+	if err != nil {
+		return "", ErrUnsupportedLanguage
+	}
+	return converted, nil
 }
 
 func (s *Service) translateWithPrimary(ctx context.Context, source sourceText) (string, error) {
