@@ -17,8 +17,8 @@ const usage = `usage:
   glossary import FILE   add the rows of a CSV file, replacing entries with the same source term
   glossary delete FILE   remove the entries whose source terms are in a CSV file
   glossary export FILE   write every entry to a CSV file
-The columns are source_language (hi or gu), source_term and target_term.
-DATABASE_URL locates the database.`
+columns: source_language (hi or gu), source_term, target_term
+environment: DATABASE_URL, and optionally DATABASE_SCHEMA`
 
 type subcommand func(ctx context.Context, database *postgres.Database, path string) (summary string, err error)
 

@@ -33,7 +33,11 @@ func (s sourceText) needsTranslation() bool {
 
 // isTranslatable excludes letters such as ऴ, which the target script lacks.
 func (s sourceText) isTranslatable(token indic.Token) bool {
-	return token.IsWordOf(s.language) && indic.Transliterate(token.Text, s.language.Other()) != token.Text
+	if !token.IsWordOf(s.language) {
+		return false
+	}
+	word := indic.FoldWord(token.Text)
+	return indic.Transliterate(word, s.language.Other()) != word
 }
 
 // checkScript requires each output word to be in the target script, or to come from the input

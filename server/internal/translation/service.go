@@ -149,8 +149,10 @@ func (s *Service) translateWithBuiltin(ctx context.Context, source sourceText) (
 }
 
 func validateText(text string) error {
-	isVisible := func(character rune) bool { return !unicode.In(character, unicode.White_Space, unicode.Cf, unicode.Cc) }
-	if !strings.ContainsFunc(text, isVisible) {
+	isContent := func(character rune) bool {
+		return !unicode.In(character, unicode.White_Space, unicode.Cc) && indic.FoldWord(string(character)) != ""
+	}
+	if !strings.ContainsFunc(text, isContent) {
 		return ErrEmptyText
 	}
 	if utf8.RuneCountInString(text) > MaxTextLength {

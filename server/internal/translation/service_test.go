@@ -75,6 +75,7 @@ func TestTranslateRejectsInvalidText(t *testing.T) {
 	}{
 		"empty":          {"", ErrEmptyText},
 		"only invisible": {" \n\u00A0\u200B\uFEFF", ErrEmptyText},
+		"only a nukta":   {"\u093C", ErrEmptyText},
 		"over the limit": {strings.Repeat("क", MaxTextLength+1), ErrTextTooLong},
 		"English":        {"good morning", ErrUnsupportedLanguage},
 	} {
