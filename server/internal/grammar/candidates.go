@@ -45,7 +45,11 @@ type Analysis struct {
 	sentence   *sentence
 }
 
-func (parsed *sentence) listCandidates() []Candidate {
+// forcingConfidence is the confidence from which the decoder may not replace a known word. Above
+// it, the phrase table breaks more sentences than it improves.
+const forcingConfidence = 0.5
+
+func (parsed *sentence) listCandidates(confidence float32) []Candidate {
 	candidates := make([]Candidate, 0, 2*len(parsed.units))
 	for index := range parsed.units {
 		current := &parsed.units[index]
@@ -61,7 +65,7 @@ func (parsed *sentence) listCandidates() []Candidate {
 		}
 		addCandidate(current)
 		candidates[first].IsPreferred = true
-		if parsed.isDictionaryLookup() {
+		if confidence >= forcingConfidence && candidates[first].Kind != UnknownCandidate {
 			candidates[first].IsForced = true
 			continue
 		}
@@ -77,12 +81,6 @@ func (parsed *sentence) listCandidates() []Candidate {
 		}
 	}
 	return candidates
-}
-
-// isDictionaryLookup reports whether the sentence is one lexicon entry, apart from final punctuation.
-func (parsed *sentence) isDictionaryLookup() bool {
-	first := &parsed.units[0]
-	return first.headword != nil && len(parsed.units) <= 2 && parsed.isPunctuation(first.end)
 }
 
 func (current *unit) hasTranslation() bool {

@@ -3,7 +3,6 @@ package grammar
 import (
 	"slices"
 
-	"mitthu/server/internal/indic"
 	"mitthu/server/internal/selection"
 )
 
@@ -28,6 +27,8 @@ const (
 	hostFeature
 	hostClassFeature
 	previousClassFeature
+	previousClauseFeature
+	subjectClassFeature
 	verbFeature
 	verbClassFeature
 )
@@ -37,7 +38,7 @@ const (
 // context features beyond the neighboring words.
 func (parsed *sentence) choose(start int, options []option, defaultIndex int) int {
 	const longSentenceWordCount = 16
-	if len(options) < 2 || len(parsed.words) == 1 {
+	if len(options) < 2 {
 		return defaultIndex
 	}
 	context := append(parsed.context,
@@ -77,6 +78,9 @@ func (parsed *sentence) choose(start int, options []option, defaultIndex int) in
 	if parsed.observe != nil {
 		return parsed.observe(decision)
 	}
+	if len(parsed.words) == 1 {
+		return defaultIndex // A single word gets its dictionary translation.
+	}
 	return bestIndex
 }
 
@@ -91,9 +95,15 @@ func (parsed *sentence) chooseForUnit(index int, options []option, defaultIndex 
 		parsed.context = append(parsed.context, previousClassFeature.Combine(parsed.units[index-1].getClass()))
 	}
 	start, end := parsed.findCueRange(index)
-	hasVerb := false
+	if start > 0 {
+		parsed.context = append(parsed.context, previousClauseFeature.Combine(parsed.units[start-1].getClass()))
+	}
+	hasVerb, subjectClass := false, selection.Feature(0)
 	for otherIndex := start; otherIndex < end; otherIndex++ {
 		other := &parsed.units[otherIndex]
+		if subjectClass == 0 && otherIndex != index && other.isAnimate() && !other.isGenitive() {
+			subjectClass = other.getClass()
+		}
 		switch {
 		case otherIndex == index:
 		case other.tense != nil && otherIndex > index && !hasVerb:
@@ -105,17 +115,42 @@ func (parsed *sentence) chooseForUnit(index int, options []option, defaultIndex 
 			parsed.context = append(parsed.context, nearbyFeature.Combine(other.Source.ID))
 		}
 	}
+	parsed.context = append(parsed.context, subjectClassFeature.Combine(subjectClass))
 	return parsed.choose(current.start, options, defaultIndex)
+}
+
+// The labels of the yes-or-no choices.
+var (
+	determinerLabel    = selection.NewFeature("determiner")
+	pluralReadingLabel = selection.NewFeature("plural reading")
+	barePluralLabel    = selection.NewFeature("bare plural")
+)
+
+// decide makes a yes-or-no choice about the unit at index.
+func (parsed *sentence) decide(index int, label selection.Feature, defaultAnswer bool) bool {
+	end, defaultIndex := parsed.units[index].end, 0
+	if defaultAnswer {
+		defaultIndex = 1
+	}
+	label = label.Combine(parsed.id)
+	parsed.options = append(parsed.options[:0], option{label: label.Combine(0), end: end}, option{label: label.Combine(1), end: end})
+	return parsed.chooseForUnit(index, parsed.options, defaultIndex) == 1
+}
+
+// getID identifies the group's auxiliaries and tense.
+func (group *verbGroup) getID() selection.Feature {
+	id := group.tense.id
+	for _, auxiliary := range group.auxiliaries {
+		id = id.Combine(auxiliary.id)
+	}
+	return id
 }
 
 // getClass identifies the unit's syntax, without its lemma.
 func (current *unit) getClass() selection.Feature {
 	class := current.Source.Class
-	for _, auxiliary := range current.auxiliaries {
-		class = class.Combine(auxiliary.id)
-	}
 	if current.tense != nil {
-		return class.Combine(current.tense.id)
+		return class.Combine(current.getID())
 	}
 	if source := current.getSourcePostposition(); source != nil {
 		return class.Combine(source.id)
@@ -133,48 +168,4 @@ func (parsed *sentence) getWordFeatures(index int) wordFeatures {
 		return wordFeatures{}
 	}
 	return parsed.wordFeatures[index]
-}
-
-// ListDecisions returns the choices that analyzing words involves, for training the selection model.
-// The reward of an option is measureReward of the translation with only that choice changed from
-// the rules' default.
-func (grammar *Grammar) ListDecisions(words []string, from indic.Language, measureReward func(translation []string) float32) []selection.Decision {
-	translate := func(changedIndex, optionIndex int) (decisions []selection.Decision, reward float32) {
-		parsed := newSentence(grammar.directions[from], words, transliteratingFallback{from.Other()})
-		parsed.observe = func(decision selection.Decision) int {
-			if decisions = append(decisions, decision); len(decisions)-1 == changedIndex {
-				return optionIndex
-			}
-			return decision.DefaultIndex
-		}
-		parsed.analyze()
-		return decisions, measureReward(parsed.generateSentence())
-	}
-	decisions, defaultReward := translate(-1, 0)
-	for index, decision := range decisions {
-		for optionIndex := range decision.Options {
-			reward := defaultReward
-			if optionIndex != decision.DefaultIndex {
-				_, reward = translate(index, optionIndex)
-			}
-			decision.Options[optionIndex].Reward = reward
-		}
-	}
-	return decisions
-}
-
-// transliteratingFallback lets the grammar run without the statistical model.
-type transliteratingFallback struct {
-	to indic.Language
-}
-
-func (fallback transliteratingFallback) TranslateWord(word string) string {
-	return indic.Transliterate(word, fallback.to)
-}
-
-func (transliteratingFallback) SplitSuffix(word string) (stem, suffix string) {
-	for stem, suffix := range indic.ListSuffixSplits(word) {
-		return stem, suffix
-	}
-	return word, ""
 }

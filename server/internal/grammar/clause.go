@@ -1,6 +1,7 @@
 package grammar
 
 import (
+	"cmp"
 	"slices"
 
 	"mitthu/server/internal/morphology"
@@ -38,7 +39,7 @@ func (parsed *sentence) parseClauses() {
 			previousSubject = current.subject
 			parsed.linkCorrelative(current.subject)
 		}
-		current.linkPredicates()
+		current.linkPredicates(previousSubject)
 		parsed.clauses = append(parsed.clauses, current)
 		start = index + 1
 	}
@@ -111,7 +112,7 @@ func (current *clause) findMarkedSubject() *unit {
 		})
 	case verb.hasMarkedSubject(verb.Source):
 		return current.findFirst(func(candidate *unit) bool {
-			isInstitution := candidate.is(morphology.Name) || candidate.is(morphology.Noun) && !candidate.hasTag(morphology.TimeTag)
+			isInstitution := candidate.is(morphology.Name) || candidate.is(morphology.Noun) && !candidate.hasTag(morphology.TimeTag|morphology.PlaceTag)
 			return isInstitution && candidate.getSourcePostposition().isCase(morphology.LocativeCase) ||
 				candidate.isParticipant() && candidate.postpositions == nil
 		})
@@ -174,7 +175,7 @@ func (current *clause) scoreSubject(index int) int {
 		}
 		score = destinationScore
 	}
-	if next := &current.units[index+1]; candidate.isNoun() && next.isNoun() && !candidate.isAnimate() && !next.isAnimate() {
+	if next := &current.units[index+1]; candidate.isNoun() && next.is(morphology.Noun) && !candidate.isAnimate() && !next.isAnimate() {
 		score += compoundModifierScore
 	}
 	return score
@@ -211,7 +212,7 @@ func (current *clause) findObject(verbIndex int) *unit {
 
 // linkPredicates links each modifier that has no head noun, and each infinitive, to the argument
 // that it agrees with in the source.
-func (current *clause) linkPredicates() {
+func (current *clause) linkPredicates(previousSubject *unit) {
 	for index := range current.units {
 		predicate := &current.units[index]
 		if predicate.controller != nil {
@@ -227,7 +228,7 @@ func (current *clause) linkPredicates() {
 		controller := current.subject
 		switch {
 		case current.verb == nil:
-			controller = current.findFirst((*unit).isUnmarkedArgument)
+			controller = cmp.Or(current.findFirst((*unit).isUnmarkedArgument), previousSubject)
 		case controller == nil || controller.postpositions != nil || current.verb.Source.HasTag(morphology.ErgativeTag):
 			controller = current.object
 		}

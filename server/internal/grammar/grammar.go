@@ -90,5 +90,6 @@ type Fallback interface {
 func (grammar *Grammar) Analyze(words []string, from indic.Language, fallback Fallback) *Analysis {
 	parsed := newSentence(grammar.directions[from], words, fallback)
 	parsed.analyze()
-	return &Analysis{Candidates: parsed.listCandidates(), Confidence: parsed.computeConfidence(), sentence: parsed}
+	confidence := parsed.computeConfidence()
+	return &Analysis{Candidates: parsed.listCandidates(confidence), Confidence: confidence, sentence: parsed}
 }

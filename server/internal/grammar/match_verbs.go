@@ -62,7 +62,7 @@ func (parsed *sentence) matchComplexVerbs(start int) {
 
 // matchParadigm continues a group whose next verb must be a form of paradigm.
 func (parsed *sentence) matchParadigm(cursor verbCursor, paradigm morphology.Paradigm) {
-	for parsed.skipInterruption(&cursor) {
+	for parsed.findReading(cursor.end, morphology.Conjunction) == nil && parsed.skipInterruption(&cursor) {
 		continue
 	}
 	word := parsed.getWord(cursor.end)

@@ -72,6 +72,8 @@ func (parsed *sentence) addWordMatch(start, end int, reading morphology.Reading,
 		suffix = parsed.source.CaseMarkers.Inflect(reading.Category, reading.FormAgreement)
 		if match.is(morphology.Pronoun) {
 			match.formAgreement = reading.Agreement
+		} else {
+			match.score = suffixSplitScore + rareWordScore
 		}
 	}
 

@@ -17,7 +17,7 @@ func (parsed *sentence) parseNounPhrases(current *clause) {
 		}
 	}
 	for index := range current.units {
-		current.resolveDemonstrative(index)
+		parsed.resolveDemonstrative(current, index)
 		modifier := &current.units[index]
 		if !modifier.isModifier() || modifier.controller != nil || modifier.hasTag(morphology.AdverbialTag) {
 			continue
@@ -65,7 +65,7 @@ func (parsed *sentence) allowHonorificPlural(noun *unit) {
 // markVocative marks a person who is named before a comma at the start of a clause.
 func (parsed *sentence) markVocative(current *clause, index int) {
 	noun := &current.units[index]
-	noun.isVocative = noun.isNoun() && noun.hasTag(morphology.PersonTag) && parsed.getWord(noun.end) == "," &&
+	noun.isVocative = (noun.headword == nil || noun.isNoun() && noun.hasTag(morphology.PersonTag)) && parsed.getWord(noun.end) == "," &&
 		current.findFirst((*unit).isNominal) == noun
 }
 
@@ -146,7 +146,7 @@ func (current *clause) isInsideNounPhrase(index int) bool {
 
 // resolveDemonstrative rereads the pronoun at index as a determiner if it belongs to a following
 // noun: "that shop" rather than "he" and "shop".
-func (current *clause) resolveDemonstrative(index int) {
+func (parsed *sentence) resolveDemonstrative(current *clause, index int) {
 	pronoun := &current.units[index]
 	if !pronoun.is(morphology.Pronoun) || pronoun.postpositions != nil {
 		return
@@ -160,7 +160,7 @@ func (current *clause) resolveDemonstrative(index int) {
 	if predicate := current.findPredicateNoun(index); predicate != nil && (head == nil || head.isGenitive() && !current.hasAdjunct() || pronoun.isAnimate() && predicate.isAnimate()) {
 		head = predicate
 	} else if head == nil || !head.is(morphology.Noun) || current.units[index+1].is(morphology.Pronoun) ||
-		pronoun.isAnimate() && !current.hasOtherSubject(pronoun, head) {
+		!parsed.decide(current.offset+index, determinerLabel, !pronoun.isAnimate() || current.hasOtherSubject(pronoun, head)) {
 		return
 	}
 	if determiner.agreement.Allows(head.agreement) {

@@ -49,7 +49,7 @@ func (parsed *sentence) selectSense(index int) {
 
 func (parsed *sentence) selectConstruction(index int) {
 	current := &parsed.units[index]
-	options := append(parsed.options[:0], option{label: current.tense.id, end: current.end})
+	options := append(parsed.options[:0], option{label: current.getID(), end: current.end})
 	alternativeIndexes, defaultIndex := []int{-1}, 0
 	for alternativeIndex := range current.alternatives {
 		alternative := &current.alternatives[alternativeIndex]
@@ -59,7 +59,7 @@ func (parsed *sentence) selectConstruction(index int) {
 		if defaultIndex == 0 && parsed.measureCueProximity(index, alternative.tense.context) > 0 {
 			defaultIndex = len(options)
 		}
-		options = append(options, option{label: alternative.tense.id, end: current.end})
+		options = append(options, option{label: alternative.getID(), end: current.end})
 		alternativeIndexes = append(alternativeIndexes, alternativeIndex)
 	}
 	parsed.options = options

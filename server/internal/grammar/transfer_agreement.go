@@ -19,7 +19,7 @@ func (parsed *sentence) transferControllers(current *clause) {
 		case head.is(morphology.Pronoun):
 			parsed.transferPronoun(head)
 		case head.isNoun():
-			parsed.transferNoun(head)
+			parsed.transferNoun(current.offset + index)
 		case head.tense != nil && head.Target.HasGender():
 			head.targetConcord = resolve(head.Target.Agreement)
 		case head.tense != nil:
@@ -58,17 +58,18 @@ func (parsed *sentence) transferPronoun(pronoun *unit) {
 	case parsed.from == indic.Gujarati && gender == morphology.Neuter:
 		gender = morphology.Masculine
 	case parsed.from == indic.Hindi && gender == morphology.Feminine && agreement.Requires(morphology.Plural),
-		parsed.from == indic.Hindi && gender == morphology.Masculine && agreement.Requires(morphology.Singular) && !pronoun.isAnimate():
+		parsed.from == indic.Hindi && gender == morphology.Masculine && agreement.Requires(morphology.Singular) && !pronoun.hasTag(morphology.PersonalTag):
 		gender = morphology.Neuter
 	}
 	pronoun.targetForm = resolve(agreement & gender)
 	pronoun.targetConcord = pronoun.targetForm
 	if pronoun.antecedent != nil {
-		pronoun.targetConcord = pronoun.antecedent.targetConcord
+		pronoun.targetConcord = ignoreCase(pronoun.antecedent.targetConcord) & morphology.Direct
 	}
 }
 
-func (parsed *sentence) transferNoun(noun *unit) {
+func (parsed *sentence) transferNoun(index int) {
+	noun := &parsed.units[index]
 	target := noun.Target
 	agreement, formAgreement, grammaticalCase := noun.agreement, noun.formAgreement, morphology.Oblique
 	if noun.postpositions == nil {
@@ -80,12 +81,17 @@ func (parsed *sentence) transferNoun(noun *unit) {
 	}
 
 	gender, concordNumber := target.Agreement.Resolve(morphology.Gender), agreement.Resolve(morphology.Number)
+	if agreement.Project(morphology.Number) == morphology.AnyAgreement && noun.is(morphology.Noun) && parsed.decide(index, pluralReadingLabel, false) {
+		concordNumber = morphology.Plural
+	}
 	formNumber := concordNumber
 	switch {
 	case target.HasTag(morphology.PluralTag):
 		formNumber, concordNumber = morphology.Plural, morphology.Plural
 	case noun.hasTag(morphology.PersonTag) && !noun.isQuantified && formAgreement.Allows(morphology.Singular):
-		formNumber = morphology.Singular
+		if concordNumber == morphology.Plural && parsed.decide(index, barePluralLabel, true) {
+			formNumber = morphology.Singular
+		}
 		isGujaratiFeminine := parsed.from == indic.Hindi && gender == morphology.Feminine
 		if noun.hasTag(morphology.HonorificTag) && agreement.Allows(morphology.Plural) && !isGujaratiFeminine {
 			concordNumber = morphology.Plural
@@ -95,7 +101,7 @@ func (parsed *sentence) transferNoun(noun *unit) {
 		}
 	case target.HasTag(morphology.MassTag), noun.hasTag(morphology.PluralTag) && !noun.isAnimate() && !noun.isQuantified:
 		formNumber, concordNumber = morphology.Singular, morphology.Singular
-	case concordNumber == morphology.Plural && parsed.omitsPluralEnding(noun, formAgreement, grammaticalCase):
+	case concordNumber == morphology.Plural && parsed.decide(index, barePluralLabel, parsed.omitsPluralEnding(noun, formAgreement, grammaticalCase)):
 		formNumber = morphology.Singular
 	}
 

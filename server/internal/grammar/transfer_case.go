@@ -1,14 +1,20 @@
 package grammar
 
 import (
+	"cmp"
 	"slices"
 
 	"mitthu/server/internal/indic"
 	"mitthu/server/internal/morphology"
 )
 
-// hindiReflexive is the lemma whose genitive is अपना.
-const hindiReflexive = "ख़ुद"
+// The lemmas that reflexive transfer generates. The genitive of ख़ुद is अपना.
+const (
+	hindiReflexive         = "ख़ुद"
+	gujaratiSecondSingular = "તું"
+	gujaratiSecondPlural   = "તમે"
+	gujaratiThirdSingular  = "તે"
+)
 
 // transferCase sets the target postposition of every unit.
 func (parsed *sentence) transferCase() {
@@ -23,19 +29,37 @@ func (parsed *sentence) transferCase() {
 	}
 }
 
+// selectPostposition chooses among the rules that allow the host. The default is the first one whose
+// context holds. A noun with no postposition gets one only if a context cue calls for it.
 func (parsed *sentence) selectPostposition(current *clause, index int) {
 	host := &current.units[index]
-	matches := host.postpositions
-	if matches == nil && host.is(morphology.Noun) && host != current.subject && !host.isQuantified && len(parsed.units) > 1 {
-		matches = parsed.postpositions.matches.Values()
-	}
-	host.targetPostposition = nil
-	for _, match := range matches {
-		rule := match.rule
-		if parsed.allowsHost(rule, host) && (len(rule.context) == 0 || parsed.measureCueProximity(current.offset+index, rule.context) > 0) {
-			host.targetPostposition = rule.target
+	matches, options, defaultIndex := host.postpositions, parsed.options[:0], -1
+	var targets []*postposition
+	if matches == nil {
+		if !host.is(morphology.Noun) || host == current.subject || host.isQuantified || !host.hasTag(morphology.TimeTag|morphology.PlaceTag) {
 			return
 		}
+		matches, options, targets = parsed.postpositions.matches.Values(), append(options, option{label: parsed.id, end: host.end}), append(targets, nil)
+	}
+	for _, match := range matches {
+		rule := match.rule
+		if rule.source != host.getSourcePostposition() && !parsed.allowsHost(rule, host) {
+			continue
+		}
+		targetIndex := slices.IndexFunc(targets, func(target *postposition) bool { return target != nil && target.id == rule.target.id })
+		if targetIndex < 0 {
+			targetIndex, targets = len(targets), append(targets, rule.target)
+			options = append(options, option{label: rule.source.id.Combine(rule.target.id), end: host.end})
+		}
+		isUnconditional := len(rule.context) == 0 && host.postpositions != nil
+		if defaultIndex < 0 && (isUnconditional || parsed.measureCueProximity(current.offset+index, rule.context) > 0) {
+			defaultIndex = targetIndex
+		}
+	}
+	parsed.options = options
+	host.targetPostposition = targets[parsed.chooseForUnit(current.offset+index, options, max(0, defaultIndex))]
+	if host.targetPostposition != nil && host.targetPostposition.isAgreeing && host.controller == nil && !host.isGenitive() {
+		host.controller = cmp.Or(current.subject, current.object)
 	}
 }
 
@@ -112,7 +136,6 @@ func (parsed *sentence) transferReflexive(current *clause, possessor *unit) {
 
 // findAntecedent returns the Gujarati pronoun for the clause's subject, or nil if it is unknown.
 func (parsed *sentence) findAntecedent(current *clause) *morphology.Lexeme {
-	const gujaratiAddressee, gujaratiThirdSingular = "તમે", "તે"
 	gujarati := parsed.source
 	if parsed.from == indic.Hindi {
 		gujarati = parsed.target
@@ -124,8 +147,10 @@ func (parsed *sentence) findAntecedent(current *clause) *morphology.Lexeme {
 		})
 	}
 	switch {
+	case current.subject == nil && current.verb.hasConstruction(imperativeTag) && current.verb.agreement.Requires(morphology.Singular):
+		return gujarati.FindHeadword(gujaratiSecondSingular, morphology.Pronoun).Lexeme
 	case current.subject == nil && current.verb.hasConstruction(imperativeTag):
-		return gujarati.FindHeadword(gujaratiAddressee, morphology.Pronoun).Lexeme
+		return gujarati.FindHeadword(gujaratiSecondPlural, morphology.Pronoun).Lexeme
 	case subject == nil:
 		return nil
 	case subject.isNoun() && subject.agreement.Allows(morphology.Singular):

@@ -16,6 +16,8 @@ type Sense struct {
 	Source, Target *Lexeme
 	// IsDefault reports whether this is the translation to use when no context cue selects another.
 	IsDefault bool
+	// IsReversible reports whether it is also the default in the other direction, as common words are.
+	IsReversible bool
 	// Context lists the folded cues that select this sense when they occur nearby.
 	Context []string
 }
@@ -68,8 +70,9 @@ func (lexicon Lexicon) addRow(row table.Row) error {
 		return fmt.Errorf("preferred_for is %q; expected hi, gu, none or an empty cell", preferredFor)
 	}
 	context := strings.Fields(indic.FoldWord(row.Get("context")))
-	lexicon[indic.Hindi].addSense(Sense{hindi, gujarati, preferredFor == "" || preferredFor == "hi", context})
-	lexicon[indic.Gujarati].addSense(Sense{gujarati, hindi, preferredFor == "" || preferredFor == "gu", context})
+	isReversible := preferredFor == ""
+	lexicon[indic.Hindi].addSense(Sense{hindi, gujarati, isReversible || preferredFor == "hi", isReversible, context})
+	lexicon[indic.Gujarati].addSense(Sense{gujarati, hindi, isReversible || preferredFor == "gu", isReversible, context})
 	return nil
 }
 

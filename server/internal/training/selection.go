@@ -6,6 +6,7 @@ import (
 	"math/rand/v2"
 	"runtime"
 	"slices"
+	"strings"
 
 	"golang.org/x/sync/errgroup"
 
@@ -47,9 +48,11 @@ func collectDecisions(rules *grammar.Grammar, pairs []corpus.Pair, from indic.La
 	var group errgroup.Group
 	group.SetLimit(runtime.GOMAXPROCS(0))
 	for index, pair := range pairs {
-		words, reference := indic.FoldText(pair.GetText(from)), indic.FoldText(pair.GetText(from.Other()))
+		words, reference := indic.FoldText(pair.GetText(from)), listWordNgrams(indic.FoldText(pair.GetText(from.Other())))
 		group.Go(func() error {
-			measureReward := func(translation []string) float32 { return measureWordOverlap(translation, reference) }
+			measureReward := func(translation []string) float32 {
+				return countOverlap(listWordNgrams(indic.FoldText(strings.Join(translation, " "))), reference)
+			}
 			for _, decision := range rules.ListDecisions(words, from, measureReward) {
 				differs := func(option selection.Option) bool { return option.Reward != decision.Options[0].Reward }
 				if slices.ContainsFunc(decision.Options, differs) {
@@ -63,18 +66,16 @@ func collectDecisions(rules *grammar.Grammar, pairs []corpus.Pair, from indic.La
 	return slices.Concat(examples...)
 }
 
-// measureWordOverlap counts the words of translation that are in reference. Words outside it cost
-// nothing, because that would reward dropping a word that the reference paraphrases.
-func measureWordOverlap(translation, reference []string) float32 {
-	unmatched := slices.Clone(reference)
-	for _, word := range translation {
-		for _, key := range indic.FoldText(word) {
-			if index := slices.Index(unmatched, key); index >= 0 {
-				unmatched = slices.Delete(unmatched, index, index+1)
-			}
-		}
+// listWordNgrams returns the hashes of the words and word pairs of a sentence, sorted.
+func listWordNgrams(words []string) []uint64 {
+	var ngrams []uint64
+	previous := ""
+	for _, word := range words {
+		ngrams = append(ngrams, uint64(selection.NewFeature(word)), uint64(selection.NewFeature(previous, word)))
+		previous = word
 	}
-	return float32(len(reference) - len(unmatched))
+	slices.Sort(ngrams)
+	return ngrams
 }
 
 // fitSelectionWeights maximizes the softmax probability of the best-rewarded options with AdaGrad.

@@ -1,0 +1,173 @@
+package grammar
+
+import (
+	"mitthu/server/internal/indic"
+	"mitthu/server/internal/morphology"
+)
+
+// The terms of a match's score. One more word outweighs any difference in part of speech.
+const (
+	wordScore = 10
+	// suffixSplitScore makes a whole-word reading beat a stem with a case suffix.
+	suffixSplitScore = -4
+	// Both languages are verb-final, so a finite verb is likely only at the end of a clause.
+	finalVerbScore  = 8
+	medialVerbScore = -6
+	// rareWordScore breaks a tie in favor of the word that is the default in both directions.
+	rareWordScore = -1
+	// gerundWordScore favors सोने से पहले as a verb, but not सोने का.
+	gerundWordScore = 2
+	// preferenceScore lets the neighbors of a word override the order of partOfSpeechScores.
+	preferenceScore = 3
+	// unlikelyScore outweighs any number of words.
+	unlikelyScore = -100
+	// contextualScore keeps a construction out until selectSenses finds its context cue.
+	contextualScore = -1000
+)
+
+var partOfSpeechScores = map[morphology.PartOfSpeech]int{
+	morphology.Pronoun: 7, morphology.Phrase: 7, morphology.Determiner: 6, morphology.Particle: 6,
+	morphology.Numeral: 5, morphology.Conjunction: 5, morphology.Adverb: 4, morphology.Noun: 3,
+	morphology.Adjective: 2, morphology.Name: 1,
+}
+
+func (parsed *sentence) scoreVerb(match *unit) int {
+	score := 0
+	switch {
+	case len(match.tense.context) > 0:
+		return contextualScore
+	case !match.isFiniteVerb():
+		score = gerundWordScore * (len(match.tense.source.slots) - 1)
+		if match.hasConstruction(attributiveTag) {
+			score = gerundWordScore
+		}
+	case match.hasConstruction(imperativeTag) && match.agreement.Requires(morphology.Singular) && match.end == match.start+1 && parsed.isClauseBoundary(match.end):
+		// The bare stem is often spelled like a noun or particle.
+		score = preferenceScore
+	case parsed.isClauseBoundary(match.end), match.headword == nil && parsed.findReading(match.end, morphology.Verb) == nil:
+		score = finalVerbScore
+	default:
+		score = medialVerbScore
+	}
+	// In मुझे जाना है, जाना cannot be the perfective of जानना, which needs an ergative subject.
+	lacksErgative := parsed.from == indic.Hindi && match.hasConstruction(perfectiveTag) && match.isTransitive(match.Source) &&
+		parsed.hasInOpenClause(isAgent) && !parsed.hasInOpenClause(isErgative)
+	if lacksErgative {
+		score--
+	}
+	if match.Source.Complement == nil && parsed.isNominalHomograph(match) {
+		score += unlikelyScore
+	}
+	return score
+}
+
+// isNominalHomograph reports whether the first word of a verb match is likelier to be another part
+// of speech.
+func (parsed *sentence) isNominalHomograph(match *unit) bool {
+	if len(parsed.words) == 1 {
+		return match.isFiniteVerb()
+	}
+	if noun := parsed.findReading(match.start, morphology.Noun); noun != nil && parsed.isNounLikelier(noun, match) {
+		return true
+	}
+	homograph := parsed.findReading(match.start, morphology.Adjective, morphology.Adverb, morphology.Pronoun)
+	switch {
+	case homograph == nil:
+		return false
+	case homograph.HasTag(morphology.UnitTag):
+		// बस दो बजे है
+		return match.end == match.start+1 || parsed.hasInOpenClause((*unit).isUnmarkedArgument)
+	case parsed.isWordWithCopula(match):
+		// દુકાન મારી છે, ભાડું વધારે છે, दरवाज़ा खुला है
+		return !parsed.hasInOpenClause(isAgent) && (match.hasConstruction(perfectiveTag) || match.hasTag(morphology.ErgativeTag))
+	}
+	// दुकान खुली रहती है
+	return homograph.PartOfSpeech == morphology.Adjective && match.hasConstruction(stativeTag)
+}
+
+func (parsed *sentence) isNounLikelier(noun *morphology.Reading, verb *unit) bool {
+	previous, isLemma := parsed.getLastUnit(), noun.Key == parsed.words[verb.start]
+	switch {
+	case previous != nil && previous.isGenitive():
+		// मेरा खाता है
+		return previous.getModifierAgreement().Allows(noun.Agreement & noun.FormAgreement)
+	case !isLemma || verb.headword == nil:
+		return false
+	case verb.particle != nil && verb.auxiliaries != nil:
+		// रंग भी आते हैं
+		return true
+	case verb.agreement.Requires(morphology.Feminine) && verb.hasConstruction(obligationTag|experiencerTag):
+		// मुझे पानी चाहिए
+		return true
+	case verb.agreement.Requires(morphology.Feminine) && verb.auxiliaries == nil && verb.end <= verb.start+2:
+		// મારી પાસે ચોપડી છે
+		return !parsed.hasInOpenClause(isAgent)
+	}
+	// बस आ गई, अच्छा गाना है
+	isOnlySubject := !verb.hasConstruction(transitiveTag) && verb.auxiliaries != nil || parsed.isWordWithCopula(verb)
+	return isOnlySubject && verb.agreement.Allows(noun.Agreement.Project(morphology.Gender)) && !parsed.hasInOpenClause(func(candidate *unit) bool {
+		return isAgent(candidate) || candidate.is(morphology.Noun) && candidate.isUnmarkedArgument() && !candidate.hasTag(morphology.TimeTag)
+	})
+}
+
+func (parsed *sentence) isWordWithCopula(match *unit) bool {
+	return match.end == match.start+2 && parsed.isCopula(match.start+1)
+}
+
+// isAgent reports whether candidate can be the nominative, ergative or dative subject of an action.
+func isAgent(candidate *unit) bool {
+	hasSubjectCase := candidate.postpositions == nil || candidate.getSourcePostposition().isCase(morphology.DativeCase, morphology.LocativeCase)
+	return candidate.isAnimate() && hasSubjectCase || isErgative(candidate)
+}
+
+func (parsed *sentence) scoreWord(match *unit) int {
+	score := partOfSpeechScores[match.Source.PartOfSpeech]
+	previous := parsed.getLastUnit()
+	isAttributive := match.postpositions == nil && parsed.isNounPhraseStart(match.end, match.agreement)
+	switch match.Source.PartOfSpeech {
+	case morphology.Particle:
+		if previous == nil || previous.is(punctuation) || previous.isFiniteVerb() || previous.is(morphology.Conjunction) {
+			score -= preferenceScore
+		}
+	case morphology.Pronoun:
+		if match.hasTag(morphology.ReflexiveTag) && match.postpositions == nil {
+			score += unlikelyScore
+		}
+	case morphology.Conjunction:
+		// और also means "more": थोड़ा और, मुझे और चाहिए.
+		if previous != nil && match.hasTag(morphology.CoordinatingTag) && !previous.isFiniteVerb() && parsed.lacksConjunct(previous, match.end) {
+			score -= preferenceScore
+		}
+	case morphology.Determiner:
+		if match.hasTag(morphology.TimeTag) && !parsed.isTimeNoun(match.end) {
+			score += unlikelyScore
+		} else if !isAttributive {
+			score -= preferenceScore
+		}
+	case morphology.Adjective:
+		isPredicative := parsed.isCopula(match.end) || previous != nil && previous.is(morphology.Noun) && previous.isUnmarkedArgument() &&
+			!previous.isAnimate() && match.agreement.Allows(previous.agreement)
+		if isAttributive || match.postpositions == nil && isPredicative {
+			score += preferenceScore
+		}
+	case morphology.Adverb:
+		if match.postpositions != nil {
+			score -= preferenceScore
+		}
+	case morphology.Noun:
+		if previous != nil && previous.isModifier() && previous.getModifierAgreement().Allows(match.agreement) {
+			score += preferenceScore
+		}
+		if match.postpositions == nil && !match.agreement.Allows(morphology.Singular) {
+			score -= preferenceScore - 1
+		}
+	}
+	return score
+}
+
+// lacksConjunct reports whether previous and the word at next cannot be the two sides of "and".
+func (parsed *sentence) lacksConjunct(previous *unit, next int) bool {
+	isBeforeVerb := parsed.findReading(next, morphology.Verb) != nil && !parsed.isNounPhraseStart(next, morphology.AnyAgreement) && previous.tense == nil
+	return isBeforeVerb || parsed.findReading(previous.start, morphology.Determiner) != nil && !previous.is(morphology.Pronoun) ||
+		previous.is(morphology.Pronoun) && previous.getSourcePostposition().isCase(morphology.DativeCase) && parsed.findReading(next, morphology.Pronoun) == nil
+}

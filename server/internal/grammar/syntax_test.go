@@ -1,0 +1,92 @@
+package grammar
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+)
+
+type translationCase struct{ name, source, expected string }
+
+func checkTranslations(t *testing.T, cases []translationCase) {
+	for _, testCase := range cases {
+		t.Run(testCase.name, func(t *testing.T) {
+			assert.Equal(t, testCase.expected, translateWithRules(t, testCase.source))
+		})
+	}
+}
+
+func TestNounPhraseAgreement(t *testing.T) {
+	checkTranslations(t, []translationCase{
+		{"modifiers take the target gender", "मेरी नई किताब", "મારું નવું પુસ્તક"},
+		{"neuter becomes the Hindi gender", "મારું નવું પુસ્તક", "मेरी नई किताब"},
+		{"each genitive agrees with its own head", "मेरे भाई की किताब", "મારા ભાઈનું પુસ્તક"},
+		{"a postposition makes the phrase oblique", "આ મોટા ઘરમાં", "इस बड़े घर में"},
+		{"a numeral makes a Hindi noun plural", "બે ચોપડી", "दो किताबें"},
+		{"a counted measure stays singular", "બે કલાકથી", "दो घंटे से"},
+		{"a Gujarati noun has no plural ending after a numeral", "दो साड़ियाँ", "બે સાડી"},
+		{"an oblique destination is singular", "मुझे अपने गाँव जाना है", "મારે મારા ગામે જવું છે"},
+		{"a genitive agrees with the noun of a multi-word verb", "मेरा इंतज़ार कीजिए", "મારી રાહ જુઓ"},
+		{"a pronoun before a marked noun is the subject", "તે શાળામાં ભણે છે", "वह स्कूल में पढ़ता है"},
+		{"a pronoun before a marked noun is a determiner in a command", "તે છોકરાને બોલાવો", "उस लड़के को बुलाइए"},
+	})
+}
+
+func TestVerbAgreement(t *testing.T) {
+	checkTranslations(t, []translationCase{
+		{"the subject supplies the Hindi gender", "બહેન રસોઈ બનાવે છે", "बहन खाना बनाती है"},
+		{"the verb supplies the gender of a pronoun", "मैं थक गई", "હું થાકી ગઈ"},
+		{"the polite pronoun is second person in Gujarati", "आप कहाँ रहते हैं", "તમે ક્યાં રહો છો"},
+		{"the polite pronoun is third person in Hindi", "તમે ક્યાં રહો છો", "आप कहाँ रहते हैं"},
+		{"a predicate adjective agrees with the subject", "किताब महँगी थी", "પુસ્તક મોંઘું હતું"},
+		{"a respected woman is neuter plural in Gujarati", "दादी आईं", "દાદી આવ્યાં"},
+		{"a respected woman is feminine plural in Hindi", "દાદી આવ્યાં", "दादी आईं"},
+		{"conjoined people are plural", "ભાઈ અને બહેન આવે છે", "भाई और बहन आते हैं"},
+		{"a later clause inherits the subject", "છોકરી આવે છે અને દૂધ પીએ છે", "लड़की आती है और दूध पीती है"},
+		{"a vocative is not the subject", "ભાઈ, બસ આવે છે", "भाई, बस आती है"},
+		{"a correlative takes the gender of its noun", "जो किताब मैंने पढ़ी वह अच्छी थी", "જે પુસ્તક મેં વાંચ્યું તે સારું હતું"},
+		{"the noun of a multi-word verb can be its subject", "बारिश हो रही है", "વરસાદ પડી રહ્યો છે"},
+		{"a future question with no subject addresses the listener", "चाय लेंगे?", "ચા લેશો?"},
+		{"a future statement with no subject is in the first person", "अब निकलेंगे", "હવે નીકળીશું"},
+	})
+}
+
+func TestCaseTransfer(t *testing.T) {
+	checkTranslations(t, []translationCase{
+		{"the perfective agrees with the object", "છોકરાએ પુસ્તક વાંચ્યું", "लड़के ने किताब पढ़ी"},
+		{"an unmarked Gujarati agent gets the ergative", "અમે ચા બનાવી", "हमने चाय बनाई"},
+		{"the ergative is dropped for an intransitive target", "मैंने गुजराती सीखी", "હું ગુજરાતી શીખ્યો"},
+		{"the ergative is added for a transitive target", "છોકરો ગુજરાતી શીખ્યો", "लड़के ने गुजराती सीखी"},
+		{"a Gujarati verb agrees with a dative object", "मैंने लड़की को देखा", "મેં છોકરીને જોઈ"},
+		{"a Hindi verb ignores a dative object", "મેં છોકરીને જોઈ", "मैंने लड़की को देखा"},
+		{"an infinitive of obligation agrees with its object", "मुझे किताब पढ़नी है", "મારે પુસ્તક વાંચવું છે"},
+		{"a verb selects its object marker", "उससे पूछिए", "તેને પૂછો"},
+		{"a recipient stays dative", "મને પૈસા મળ્યા", "मुझे पैसे मिले"},
+		{"the reflexive takes the person of the subject", "मैं अपनी किताब पढ़ता हूँ", "હું મારું પુસ્તક વાંચું છું"},
+		{"a possessive of the subject becomes reflexive", "હું મારું પુસ્તક વાંચું છું", "मैं अपनी किताब पढ़ता हूँ"},
+		{"a command implies the listener", "अपना नाम लिखिए", "તમારું નામ લખો"},
+	})
+}
+
+func TestAmbiguousWords(t *testing.T) {
+	checkTranslations(t, []translationCase{
+		{"the past tense selects yesterday", "वह कल आया", "તે ગઈકાલે આવ્યો"},
+		{"the future tense selects tomorrow", "वह कल आएगा", "તે આવતીકાલે આવશે"},
+		{"a context cue selects a sense", "मैं कॉलेज में पढ़ता हूँ", "હું કૉલેજમાં ભણું છું"},
+		{"a genitive marker can be a verb", "उसने कोशिश की", "તેણે પ્રયત્ન કર્યો"},
+		{"a noun follows a genitive", "यह मेरा खाता है", "આ મારું ખાતું છે"},
+		{"a numeral can be an imperative", "दो केले दो", "બે કેળાં આપો"},
+		{"a particle can be a conjunction", "હું પણ ગયો પણ દુકાન બંધ હતી", "मैं भी गया लेकिन दुकान बंद थी"},
+		{"a conjunction can be an adverb", "मुझे और चाहिए", "મારે વધુ જોઈએ છે"},
+	})
+}
+
+func TestNegation(t *testing.T) {
+	checkTranslations(t, []translationCase{
+		{"before the verb", "હું નથી જાણતો", "मैं नहीं जानता"},
+		{"after the verb", "હું જાણતો નથી", "मैं नहीं जानता"},
+		{"inside a multi-word verb", "मैंने इंतज़ार नहीं किया", "મેં રાહ ન જોઈ"},
+		{"after a particle", "તે આવતો જ નથી", "वह आता ही नहीं"},
+		{"a question tag does not negate", "बैठिए ना", "બેસો ને"},
+	})
+}
