@@ -13,8 +13,8 @@ const (
 	// Both languages are verb-final, so a finite verb is likely only at the end of a clause.
 	finalVerbScore  = 8
 	medialVerbScore = -6
-	// rareWordScore breaks a tie in favor of the word that is the default in both directions.
-	rareWordScore = -1
+	// rareWordScore favors the word that is the default in both directions.
+	rareWordScore = -2
 	// gerundWordScore favors सोने से पहले as a verb, but not सोने का.
 	gerundWordScore = 2
 	// preferenceScore lets the neighbors of a word override the order of partOfSpeechScores.
@@ -34,7 +34,7 @@ var partOfSpeechScores = map[morphology.PartOfSpeech]int{
 func (parsed *sentence) scoreVerb(match *unit) int {
 	score := 0
 	switch {
-	case len(match.tense.context) > 0:
+	case match.getContext() != nil:
 		return contextualScore
 	case !match.isFiniteVerb():
 		score = gerundWordScore * (len(match.tense.source.slots) - 1)
@@ -99,6 +99,9 @@ func (parsed *sentence) isNounLikelier(noun *morphology.Reading, verb *unit) boo
 	case verb.agreement.Requires(morphology.Feminine) && verb.hasConstruction(obligationTag|experiencerTag):
 		// मुझे पानी चाहिए
 		return true
+	case verb.hasConstruction(obligationTag) && verb.auxiliaries == nil && verb.hasTag(morphology.ErgativeTag):
+		// मुझे खाना चाहिए
+		return previous == nil || previous.getSourcePostposition().isCase(morphology.DativeCase)
 	case verb.agreement.Requires(morphology.Feminine) && verb.auxiliaries == nil && verb.end <= verb.start+2:
 		// મારી પાસે ચોપડી છે
 		return !parsed.hasInOpenClause(isAgent)

@@ -50,7 +50,8 @@ func (parsed *sentence) matchComplexVerbs(start int) {
 			for {
 				parsed.matchParadigm(cursor, headword.Paradigm)
 				infix := parsed.findReading(cursor.end, morphology.Particle, morphology.Adverb)
-				if infix == nil || infix.HasTag(morphology.NegationTag) || len(cursor.infixes) == maxInfixCount {
+				isConjunction := parsed.findReading(start, morphology.Verb) != nil && parsed.findReading(cursor.end, morphology.Conjunction) != nil
+				if infix == nil || infix.HasTag(morphology.NegationTag) || isConjunction || len(cursor.infixes) == maxInfixCount {
 					break
 				}
 				cursor.infixes = append(slices.Clip(cursor.infixes), infix.Senses[0].Target)

@@ -11,7 +11,7 @@ import (
 func (parsed *sentence) parseNounPhrases(current *clause) {
 	for index := range current.units {
 		if current.units[index].isNominal() {
-			parsed.allowHonorificPlural(&current.units[index])
+			parsed.widenPersonAgreement(&current.units[index])
 			parsed.markVocative(current, index)
 			current.markConjoined(index)
 		}
@@ -49,11 +49,14 @@ func (current *clause) isAdverbialNoun(noun *unit) bool {
 		current.findFirst(func(candidate *unit) bool { return candidate.hasTag(morphology.MotionTag) }) != nil
 }
 
-// allowHonorificPlural lets a singular noun for a person take plural agreement, which for a woman is
-// the neuter plural in Gujarati.
-func (parsed *sentence) allowHonorificPlural(noun *unit) {
+// widenPersonAgreement lets an epicene noun be feminine, and lets any person take the honorific
+// plural, which for a woman is the neuter plural in Gujarati.
+func (parsed *sentence) widenPersonAgreement(noun *unit) {
 	if !noun.isNoun() || !noun.hasTag(morphology.PersonTag) {
 		return
+	}
+	if noun.hasTag(morphology.EpiceneTag) {
+		noun.agreement |= morphology.Feminine & morphology.ThirdPerson & noun.agreement.Project(morphology.Number) & noun.agreement.Project(morphology.Case)
 	}
 	gender := noun.agreement.Project(morphology.Gender)
 	if parsed.from == indic.Gujarati {

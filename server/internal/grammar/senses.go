@@ -53,10 +53,10 @@ func (parsed *sentence) selectConstruction(index int) {
 	alternativeIndexes, defaultIndex := []int{-1}, 0
 	for alternativeIndex := range current.alternatives {
 		alternative := &current.alternatives[alternativeIndex]
-		if !alternative.isSameVerbGroup(current) {
+		if alternative.tense == nil || !alternative.isSameVerbGroup(current) && !alternative.hasConstruction(passiveTag) {
 			continue
 		}
-		if defaultIndex == 0 && parsed.measureCueProximity(index, alternative.tense.context) > 0 {
+		if defaultIndex == 0 && parsed.measureCueProximity(index, alternative.getContext()) > 0 {
 			defaultIndex = len(options)
 		}
 		options = append(options, option{label: alternative.getID(), end: current.end})

@@ -81,6 +81,9 @@ func (parsed *sentence) transferNoun(index int) {
 	}
 
 	gender, concordNumber := target.Agreement.Resolve(morphology.Gender), agreement.Resolve(morphology.Number)
+	if noun.hasTag(morphology.EpiceneTag) && agreement.Requires(morphology.Feminine) {
+		gender = morphology.Feminine
+	}
 	if agreement.Project(morphology.Number) == morphology.AnyAgreement && noun.is(morphology.Noun) && parsed.decide(index, pluralReadingLabel, false) {
 		concordNumber = morphology.Plural
 	}

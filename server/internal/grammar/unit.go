@@ -56,6 +56,19 @@ func (group *verbGroup) hasConstruction(tags constructionTags) bool {
 	return group.tense != nil && group.tense.tags&tags != 0
 }
 
+// getContext returns the cues without which the group does not apply, or nil.
+func (group *verbGroup) getContext() []string {
+	for _, auxiliary := range group.auxiliaries {
+		if len(auxiliary.context) > 0 {
+			return auxiliary.context
+		}
+	}
+	if len(group.tense.context) > 0 {
+		return group.tense.context
+	}
+	return nil
+}
+
 func (current *unit) is(partOfSpeech morphology.PartOfSpeech) bool {
 	return current.Source.PartOfSpeech == partOfSpeech
 }

@@ -38,6 +38,7 @@ const (
 	PersonTag       Tags = 1 << iota // A human being.
 	AnimalTag                        // An animal.
 	HonorificTag                     // One person who takes plural agreement.
+	EpiceneTag                       // A person of either sex, such as डॉक्टर.
 	TimeTag                          // A point or period of time.
 	PlaceTag                         // A possible destination.
 	UnitTag                          // A unit of measure.
@@ -72,7 +73,7 @@ var tagsByName = map[string]Tags{
 	"reflexive": ReflexiveTag, "negation": NegationTag, "motion": MotionTag, "standalone": StandaloneTag,
 	"plural": PluralTag, "invariable": InvariableTag, "mass": MassTag, "ergative": ErgativeTag,
 	"adjective": AdjectiveTag, "preverbal": PreverbalTag, "emphatic": EmphaticTag,
-	"ditransitive": DitransitiveTag, "head": HeadTag, "personal": PersonalTag,
+	"ditransitive": DitransitiveTag, "head": HeadTag, "personal": PersonalTag, "epicene": EpiceneTag,
 	"relative": RelativeTag, "derived": DerivedTag, "adverbial": AdverbialTag,
 }
 
