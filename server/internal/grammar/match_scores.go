@@ -34,7 +34,7 @@ var partOfSpeechScores = map[morphology.PartOfSpeech]int{
 func (parsed *sentence) scoreVerb(match *unit) int {
 	score := 0
 	switch {
-	case match.getContext() != nil:
+	case len(match.getContext()) > 0:
 		return contextualScore
 	case !match.isFiniteVerb():
 		score = gerundWordScore * (len(match.tense.source.slots) - 1)
@@ -107,8 +107,8 @@ func (parsed *sentence) isNounLikelier(noun *morphology.Reading, verb *unit) boo
 		return !parsed.hasInOpenClause(isAgent)
 	}
 	// बस आ गई, अच्छा गाना है
-	isOnlySubject := !verb.hasConstruction(transitiveTag) && verb.auxiliaries != nil || parsed.isWordWithCopula(verb)
-	return isOnlySubject && verb.agreement.Allows(noun.Agreement.Project(morphology.Gender)) && !parsed.hasInOpenClause(func(candidate *unit) bool {
+	canBeSubject := verb.auxiliaries != nil && !verb.hasConstruction(transitiveTag) || parsed.isWordWithCopula(verb)
+	return canBeSubject && !parsed.hasInOpenClause(func(candidate *unit) bool {
 		return isAgent(candidate) || candidate.is(morphology.Noun) && candidate.isUnmarkedArgument() && !candidate.hasTag(morphology.TimeTag)
 	})
 }
@@ -129,7 +129,7 @@ func (parsed *sentence) scoreWord(match *unit) int {
 	isAttributive := match.postpositions == nil && parsed.isNounPhraseStart(match.end, match.agreement)
 	switch match.Source.PartOfSpeech {
 	case morphology.Particle:
-		if previous == nil || previous.is(punctuation) || previous.isFiniteVerb() || previous.is(morphology.Conjunction) {
+		if previous == nil || previous.is(punctuation) || previous.is(morphology.Conjunction) || previous.isFiniteVerb() && !parsed.isPunctuation(match.end) {
 			score -= preferenceScore
 		}
 	case morphology.Pronoun:

@@ -56,17 +56,12 @@ func (group *verbGroup) hasConstruction(tags constructionTags) bool {
 	return group.tense != nil && group.tense.tags&tags != 0
 }
 
-// getContext returns the cues without which the group does not apply, or nil.
+// getContext returns the cues without which the group does not apply.
 func (group *verbGroup) getContext() []string {
-	for _, auxiliary := range group.auxiliaries {
-		if len(auxiliary.context) > 0 {
-			return auxiliary.context
-		}
+	if len(group.tense.context) == 0 && len(group.auxiliaries) > 0 {
+		return group.auxiliaries[0].context
 	}
-	if len(group.tense.context) > 0 {
-		return group.tense.context
-	}
-	return nil
+	return group.tense.context
 }
 
 func (current *unit) is(partOfSpeech morphology.PartOfSpeech) bool {
