@@ -7,6 +7,7 @@ import {
   BUTTON_GRADIENT,
   type ColorName,
   type Colors,
+  LARGE_BUTTON_HEIGHT,
   RADII,
   SHADOWS,
   SPACING,
@@ -107,7 +108,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', gap: 7, paddingHorizontal: SPACING.screen },
-  large: { minHeight: 56 },
+  large: { minHeight: LARGE_BUTTON_HEIGHT },
   iconOnly: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
 });

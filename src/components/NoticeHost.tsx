@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   ANIMATION_DURATION_MS,
+  LARGE_BUTTON_HEIGHT,
   MIN_TARGET_SIZE,
   RADII,
   SHADOWS,
@@ -24,31 +25,29 @@ function NoticeBar({ message: { message, action } }: { message: Notice }): React
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const margins = {
-    marginTop: insets.top,
-    marginBottom: Math.max(keyboardHeight, insets.bottom + TAB_BAR_HEIGHT),
-  };
+  const obscuredHeight = Math.max(keyboardHeight, insets.bottom + TAB_BAR_HEIGHT);
+  // Only the lists have notices with an action; any other notice must clear the Translate button.
+  const buttonHeight = action ? 0 : LARGE_BUTTON_HEIGHT + SPACING.gap;
+  const marginBottom = obscuredHeight + buttonHeight + SPACING.gap;
   return (
-    <View style={[styles.container, margins]}>
-      <Row style={[styles.bar, action && styles.wideBar, { backgroundColor: colors.notice }]}>
-        <AppText weight="semibold" color="onNotice" style={styles.message}>
-          {message}
-        </AppText>
-        {action && (
-          <Touchable
-            label={action.label}
-            onPress={() => {
-              hideMessage();
-              action.onPress();
-            }}
-          >
-            <AppText weight="bold" color="noticeAction">
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-      </Row>
-    </View>
+    <Row style={[styles.bar, { backgroundColor: colors.notice, marginBottom }]}>
+      <AppText weight="semibold" color="onNotice" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable
+          label={action.label}
+          onPress={() => {
+            hideMessage();
+            action.onPress();
+          }}
+        >
+          <AppText weight="bold" color="noticeAction">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
   );
 }
 
@@ -57,7 +56,7 @@ export function NoticeHost(): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
     <FlashMessage
-      position="top"
+      position="bottom"
       animated={!isMotionReduced}
       animationDuration={ANIMATION_DURATION_MS}
       MessageComponent={NoticeBar}
@@ -66,19 +65,12 @@ export function NoticeHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    alignItems: 'center',
-    paddingHorizontal: SPACING.screen,
-    paddingVertical: SPACING.gap,
-    pointerEvents: 'box-none',
-  },
   bar: {
     minHeight: MIN_TARGET_SIZE,
-    maxWidth: '100%',
+    marginHorizontal: SPACING.screen,
     borderRadius: RADII.button,
     paddingHorizontal: 20,
     boxShadow: SHADOWS.notice,
   },
-  wideBar: { alignSelf: 'stretch' },
   message: { flexShrink: 1, paddingVertical: SPACING.small },
 });

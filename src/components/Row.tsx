@@ -20,5 +20,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.small,
   },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
 });

@@ -14,7 +14,7 @@ export const STRINGS = {
     swap: 'Swap languages',
     inputLabel: 'Text to translate',
     placeholder: (language: string, romanizedExample: string) =>
-      `Type in ${language}, or in English letters like “${romanizedExample}”`,
+      `Type in ${language}. English letters work too: “${romanizedExample}”`,
     clear: 'Clear text',
     paste: 'Paste',
     copy: 'Copy',

@@ -57,6 +57,7 @@ export const SHADOWS = {
 export const RADII = { badge: 8, button: 16, card: 18, sheet: 28, tabBar: 30, round: 999 };
 export const SPACING = { small: 8, gap: 12, screen: 16 };
 export const MIN_TARGET_SIZE = 48;
+export const LARGE_BUTTON_HEIGHT = 56;
 export const TAB_BAR_HEIGHT = 68;
 export const ANIMATION_DURATION_MS = 200;
 

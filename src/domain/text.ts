@@ -1,5 +1,7 @@
+const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+
 export function countCodePoints(text: string): number {
-  return Array.from(text).length;
+  return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
 }
 
 /** Returns the first `maxLength` code points of `text`. */

@@ -14,11 +14,10 @@ export interface Notice extends MessageOptions {
   action?: NoticeAction;
 }
 
-/** Shows `message` briefly. With an `action` it stays longer, at the bottom of the screen. */
+/** Shows `message` for long enough to read it, and longer if it has an `action`. */
 export function showNotice(message: string, action?: NoticeAction): void {
-  const notice: Notice = action
-    ? { message, action, position: 'bottom', duration: ACTION_DURATION_MS }
-    : { message, duration: BASE_DURATION_MS + message.length * DURATION_PER_CHARACTER_MS };
+  const readingTimeMs = BASE_DURATION_MS + message.length * DURATION_PER_CHARACTER_MS;
+  const notice: Notice = { message, action, duration: action ? ACTION_DURATION_MS : readingTimeMs };
   showMessage(notice);
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -15,9 +15,13 @@ export const deviceRecordingFiles: RecordingFiles = {
   readFile: (uri) => Promise.resolve(new File(uri)),
 
   deleteFiles() {
-    RECORDING_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name))
-      .filter((directory) => directory.exists)
-      .flatMap((directory) => directory.list())
-      .forEach((file) => file.delete());
+    try {
+      RECORDING_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name))
+        .filter((directory) => directory.exists)
+        .flatMap((directory) => directory.list())
+        .forEach((file) => file.delete());
+    } catch {
+      // The next recording or launch deletes a file that could not be deleted now.
+    }
   },
 };

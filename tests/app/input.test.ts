@@ -54,8 +54,8 @@ describe('validation', () => {
   });
 
   test.each([
-    ['hi-gu', 'Type in Hindi, or in English letters like “aap kaise hain”'],
-    ['gu-hi', 'Type in Gujarati, or in English letters like “tame kem cho”'],
+    ['hi-gu', 'Type in Hindi. English letters work too: “aap kaise hain”'],
+    ['gu-hi', 'Type in Gujarati. English letters work too: “tame kem cho”'],
   ] as const)('the %s placeholder says that Latin letters work', async (direction, expected) => {
     await launchApp({ settings: { direction } });
     expect(getInput()).toHaveProp('placeholder', expected);

@@ -11,7 +11,7 @@ import type { Translation } from '@/domain/translation';
 import { useDraft } from '@/hooks/useStores';
 import { useToday } from '@/hooks/useToday';
 
-import { EmptyState } from '../EmptyState';
+import { ScreenMessage } from '../ScreenMessage';
 import { SectionHeading } from '../SectionHeading';
 import { SearchBox } from './SearchBox';
 import { type RowActions, TranslationRow } from './TranslationRow';
@@ -54,7 +54,7 @@ export function SearchableList({ records, ...rowActions }: SearchableListProps):
     <>
       <SearchBox query={query} onChange={changeQuery} />
       {items.length === 0 ? (
-        <EmptyState title={STRINGS.list.noMatchesTitle} body={STRINGS.list.noMatchesBody} />
+        <ScreenMessage title={STRINGS.list.noMatchesTitle} body={STRINGS.list.noMatchesBody} />
       ) : (
         <FlashList
           ref={list}

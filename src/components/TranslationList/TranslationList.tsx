@@ -6,7 +6,7 @@ import { STRINGS } from '@/constants/strings';
 import { useHistory } from '@/hooks/useStores';
 
 import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
+import { ScreenMessage } from '../ScreenMessage';
 import { SearchableList, type SearchableListProps } from './SearchableList';
 
 interface Props extends SearchableListProps {
@@ -23,9 +23,9 @@ export function TranslationList({ emptyState, ...listProps }: Props): ReactNode 
   }
   if (loadStatus === 'failed') {
     return (
-      <EmptyState title={STRINGS.list.loadFailedTitle} body={STRINGS.list.loadFailedBody}>
+      <ScreenMessage title={STRINGS.list.loadFailedTitle} body={STRINGS.list.loadFailedBody}>
         <Button variant="tonal" label={STRINGS.common.retry} onPress={loadRecords} />
-      </EmptyState>
+      </ScreenMessage>
     );
   }
   return listProps.records.length === 0 ? emptyState : <SearchableList {...listProps} />;

@@ -54,7 +54,10 @@ export const TranslationRow = memo(function TranslationRow({
         aria-hidden={!isSwiped}
         disabled={!isSwiped}
         onPress={() => onRemove(record)}
-        style={[styles.removeAction, { backgroundColor: colors.dangerFill }]}
+        style={[
+          styles.removeAction,
+          { backgroundColor: colors.dangerFill, opacity: isSwiped ? 1 : 0 },
+        ]}
       >
         <Icon name="trash-outline" color="onAccent" />
         <AppText weight="semibold" color="onAccent">
@@ -80,7 +83,8 @@ export const TranslationRow = memo(function TranslationRow({
           onAccessibilityAction={({ nativeEvent }) => {
             if (nativeEvent.actionName === 'remove') onRemove(record);
           }}
-          onPress={() => (isSwiped ? swipeable.current?.close() : onOpen(record))}
+          disabled={isSwiped}
+          onPress={() => onOpen(record)}
         />
         <StarButton
           isFavorite={record.isFavorite}

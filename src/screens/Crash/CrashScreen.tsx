@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { ScreenMessage } from '@/components/ScreenMessage';
 import { STRINGS } from '@/constants/strings';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (
     <Screen>
-      <EmptyState title={STRINGS.crash.title} body={STRINGS.crash.body}>
+      <ScreenMessage title={STRINGS.crash.title} body={STRINGS.crash.body}>
         <Button
           isLarge
           variant="filled"
@@ -17,7 +17,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
           label={STRINGS.crash.restart}
           onPress={resetErrorBoundary}
         />
-      </EmptyState>
+      </ScreenMessage>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { ScreenMessage } from '@/components/ScreenMessage';
 import { TranslationList } from '@/components/TranslationList/TranslationList';
 import { STRINGS } from '@/constants/strings';
 import { selectFavoriteItems } from '@/domain/history';
@@ -22,7 +22,7 @@ export function FavoritesScreen(): ReactNode {
         onRemove={removeFavorite}
         onToggleFavorite={removeFavorite}
         emptyState={
-          <EmptyState title={STRINGS.favorites.emptyTitle} body={STRINGS.favorites.emptyBody} />
+          <ScreenMessage title={STRINGS.favorites.emptyTitle} body={STRINGS.favorites.emptyBody} />
         }
       />
     </Screen>

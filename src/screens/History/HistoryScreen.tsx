@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback, useMemo } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { ScreenMessage } from '@/components/ScreenMessage';
 import { TranslationList } from '@/components/TranslationList/TranslationList';
 import { STRINGS } from '@/constants/strings';
 import { selectHistoryItems } from '@/domain/history';
@@ -32,7 +32,7 @@ export function HistoryScreen(): ReactNode {
         onRemove={deleteRecord}
         onToggleFavorite={toggleStar}
         emptyState={
-          <EmptyState title={STRINGS.history.emptyTitle} body={STRINGS.history.emptyBody} />
+          <ScreenMessage title={STRINGS.history.emptyTitle} body={STRINGS.history.emptyBody} />
         }
       />
     </Screen>

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   options: { marginTop: 4, rowGap: SPACING.small },
   option: {
     flexGrow: 1,
-    minWidth: 78,
+    minWidth: '31%',
     borderWidth: 1,
     borderRadius: 14,
     paddingHorizontal: SPACING.small,

@@ -23,7 +23,7 @@ export function ErrorCard({ errorCode }: { errorCode: RequestErrorCode }): React
 
   return (
     <Card style={[styles.card, { borderColor: colors.dangerOutline }]}>
-      <Row style={styles.row}>
+      <Row canWrap style={styles.row}>
         <Icon name="alert-circle" size={28} color="danger" />
         <AppText role="alert" weight="semibold" style={styles.message}>
           {message}
@@ -41,6 +41,12 @@ export function ErrorCard({ errorCode }: { errorCode: RequestErrorCode }): React
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1 },
-  row: { minHeight: MIN_TARGET_SIZE, columnGap: SPACING.gap },
-  message: { flex: 1 },
+  row: {
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.gap,
+    rowGap: SPACING.small,
+  },
+  // Retry moves to its own line if the message would be narrower than its basis.
+  message: { flexGrow: 1, flexBasis: 150 },
 });

@@ -30,6 +30,7 @@ export function InputField({ ref }: { ref: Ref<InputFieldHandle> }): ReactNode {
     [],
   );
 
+  const isLong = inputText.length > LONG_TEXT_LENGTH;
   // The field has no maxLength: that would trim a system paste before the store can report it.
   return (
     <View style={styles.container}>
@@ -37,13 +38,13 @@ export function InputField({ ref }: { ref: Ref<InputFieldHandle> }): ReactNode {
         multiline
         aria-label={strings.inputLabel}
         placeholder={strings.placeholder(language.name, language.romanizedExample)}
-        size={inputText.length > LONG_TEXT_LENGTH ? 'reading' : 'input'}
+        size={isLong ? 'reading' : 'input'}
         value={inputText}
         onChangeText={editInput}
         onFocus={() => (isFocused.current = true)}
         onBlur={() => (isFocused.current = false)}
         onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
-        style={styles.input}
+        style={[styles.input, isLong && styles.longInput]}
       />
       {inputText !== '' && (
         <Button
@@ -61,7 +62,8 @@ export function InputField({ ref }: { ref: Ref<InputFieldHandle> }): ReactNode {
 
 const styles = StyleSheet.create({
   container: { marginBottom: 4 },
-  // The right margin leaves space for the clear button.
+  // Each height is a whole number of lines. The right margin leaves space for the clear button.
   input: { minHeight: 108, maxHeight: 180, marginRight: 40, textAlignVertical: 'top' },
+  longInput: { minHeight: 150 },
   clear: { position: 'absolute', top: -SPACING.gap / 2, right: 0 },
 });

@@ -35,9 +35,6 @@ export function OfflineBanner(): ReactNode {
 const styles = StyleSheet.create({
   banner: {
     justifyContent: 'flex-start',
-    marginHorizontal: SPACING.screen,
-    marginTop: SPACING.small,
-    marginBottom: 4,
     paddingHorizontal: SPACING.gap,
     paddingVertical: 6,
     borderRadius: 14,

@@ -26,13 +26,13 @@ export function TranslateScreen(): ReactNode {
 
   return (
     <Screen>
-      <OfflineBanner />
       <ScrollView
         testID="translate-scroll-view"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         {...scrollViewProps}
       >
+        <OfflineBanner />
         <LanguageBar />
         <InputCard onMicrophonePress={startVoiceInput} />
         <OutputArea onCardLayout={scrollIntoView} />

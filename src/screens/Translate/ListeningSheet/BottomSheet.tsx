@@ -9,6 +9,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FadeIn } from '@/components/FadeIn';
+import { MotionView } from '@/components/MotionView';
 import { ANIMATION_DURATION_MS, RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -38,20 +39,29 @@ export function BottomSheet({ label, onDismiss, children }: Props): ReactNode {
     backgroundColor: colors.surface,
     paddingBottom: insets.bottom + SPACING.screen,
   };
+  // The modal has no native animation: iOS cannot present a dialog while a dismissal is running.
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
       testID="bottom-sheet"
       aria-label={label}
       onRequestClose={onDismiss}
     >
-      <GestureHandlerRootView
-        style={[styles.backdrop, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+      <GestureHandlerRootView style={[styles.backdrop, { paddingTop: insets.top }]}>
+        <MotionView
+          from={{ opacity: 0 }}
+          animate={{ opacity: 1 }}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+        </MotionView>
         <FadeIn style={styles.container}>
           <Animated.View
             onAccessibilityEscape={onDismiss}
