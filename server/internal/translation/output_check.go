@@ -31,13 +31,10 @@ func (s sourceText) needsTranslation() bool {
 	return slices.ContainsFunc(s.tokens, s.isTranslatable)
 }
 
-// isTranslatable excludes letters such as ऴ, which the target script lacks.
+// isTranslatable excludes a lone nukta, and letters such as ऴ that the target script lacks.
 func (s sourceText) isTranslatable(token indic.Token) bool {
-	if !token.IsWordOf(s.language) {
-		return false
-	}
-	word := indic.FoldWord(token.Text)
-	return indic.Transliterate(word, s.language.Other()) != word
+	return token.IsWordOf(s.language) && indic.FoldWord(token.Text) != "" &&
+		indic.Transliterate(token.Text, s.language.Other()) != token.Text
 }
 
 // checkScript requires each output word to be in the target script, or to come from the input
