@@ -17,9 +17,10 @@ import (
 const (
 	// spareCandidateCount makes up for the candidates that ListAlternatives excludes.
 	spareCandidateCount = 4
-	// maxCorrectionCost allows one keystroke error and two common confusions.
-	maxCorrectionCost     = keystrokeErrorCost + 3
-	alternativeCostMargin = 13
+	// maxAlternativeEditCost allows one keystroke error and two common confusions.
+	maxAlternativeEditCost = keystrokeErrorCost + 3
+	alternativeCostMargin  = 13
+	unconfirmedCostMargin  = 2
 )
 
 // ListAlternatives returns up to maxCount distinct words of language that the user may have meant
@@ -27,34 +28,41 @@ const (
 // spellings of a word in Latin letters. It never returns word itself or an obscenity.
 // Punctuation around word is ignored.
 func (speller *Speller) ListAlternatives(word string, language indic.Language, maxCount int) []string {
-	alternatives := []string{}
-	words := slices.DeleteFunc(indic.Tokenize(word), func(token indic.Token) bool { return !isWord(token) })
+	model, alternatives := speller.models[language], []string{}
+	words := slices.DeleteFunc(model.joinDigitSpellings(indic.Tokenize(word)), func(token indic.Token) bool {
+		return !isWord(token) && token.Kind != indic.Number
+	})
 	if len(words) != 1 || maxCount < 1 {
 		return alternatives
 	}
-	model, typed := speller.models[language], norm.NFC.String(words[0].Text)
-	for rank, candidate := range model.findAlternatives(words[0], maxCount+spareCandidateCount) {
+	typed := norm.NFC.String(words[0].Text)
+	for _, candidate := range removeImplausible(model.findAlternatives(words[0], maxCount+spareCandidateCount)) {
 		spelling := model.restoreSpelling(candidate.key)
-		// A stem with a suffix is not known to be a word, so it must beat every word that is.
-		isPlausible := candidate.isIndexed || rank == 0
-		if isPlausible && spelling != typed && !slices.Contains(alternatives, spelling) && !speller.obscenities.MatchString(candidate.key) {
+		if spelling != typed && !slices.Contains(alternatives, spelling) && !speller.obscenities.MatchString(candidate.key) {
 			alternatives = append(alternatives, spelling)
 		}
 	}
 	return alternatives[:min(maxCount, len(alternatives))]
 }
 
-func (model *languageModel) findAlternatives(word indic.Token, maxCount int) []candidate {
+func (model *loadedModel) findAlternatives(word indic.Token, maxCount int) []candidate {
+	var lattice editLattice
 	switch {
-	case utf8.RuneCountInString(word.Text) > maxWordLength || word.Kind == indic.OtherWord:
+	case utf8.RuneCountInString(word.Text) > maxWordLength || word.Kind == indic.OtherWord || word.Kind == indic.Number:
 		return nil
 	case word.Kind == indic.LatinWord:
-		return model.findKnownWords(normalizeLatin(word.Text), maxCount, alternativeCostMargin)
+		lattice = model.buildRomanizationLattice(normalizeLatin(word.Text))
 	default:
-		key := vocabulary.MakeKey(indic.Transliterate(word.Text, model.language))
-		limits := searchLimits{maxCount: maxCount, maxEditCost: maxCorrectionCost, maxCostMargin: alternativeCostMargin}
-		return model.Words.findCandidates(buildCorrectionLattice(key, model.confusions), limits)
+		lattice = buildCorrectionLattice(vocabulary.MakeKey(indic.Transliterate(word.Text, model.language)), model.confusions)
 	}
+	return model.Words.findCandidates(lattice.addCompletions(), searchLimits{maxCount, maxAlternativeEditCost, alternativeCostMargin})
+}
+
+// removeImplausible keeps an unconfirmed candidate, which may not be a real word, only if its
+// cost is close to the best one.
+func removeImplausible(candidates []candidate) []candidate {
+	maxCost := getMinCost(candidates) + unconfirmedCostMargin
+	return slices.DeleteFunc(candidates, func(item candidate) bool { return !item.isConfirmed && item.cost > maxCost })
 }
 
 // ReadObscenities returns a pattern that matches the vocabulary key of every obscene word.

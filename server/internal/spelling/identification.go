@@ -2,80 +2,105 @@ package spelling
 
 import "mitthu/server/internal/indic"
 
-var (
-	// A word with a candidate below this cost needs no search for a spelling outside the index.
-	maxCommonWordCost float32 = 13
+const (
 	// borrowingCost is the cost of an English word that stays in Latin letters inside a sentence.
-	borrowingCost float32 = 14
+	borrowingCost = 11
 	// randomLetterCost is the cost of a letter of text in no known language.
-	randomLetterCost float32 = 3.3
+	randomLetterCost = 3.3
 
-	// One word's evidence is limited, because every language quotes names and foreign words.
-	maxEvidence        float32 = 8
-	maxCounterEvidence float32 = 5
-	// maxUnknownWordEvidence applies to a word outside the index, which is often a name.
-	maxUnknownWordEvidence float32 = 3
-	// otherLanguageCost is the cost of the user having selected the wrong source language.
-	otherLanguageCost float32 = 6
-	minEvidence       float32 = 0
+	// Every language quotes the names and rare words of others, but seldom their function words.
+	// So a word's evidence is at most evidenceLimitBase minus its cost, or minEvidenceLimit.
+	evidenceLimitBase = 15
+	minEvidenceLimit  = 3
+	// maxNameEvidence applies to a capitalized word inside a sentence.
+	maxNameEvidence = 1
+
+	// The total evidence that a sentence needs against each other explanation.
+	minEvidenceAgainstForeign = 0.5
+	minEvidenceAgainstOther   = -5
+	// A user who types native script is likelier to mean a Latin word as such.
+	minEvidenceInMixedSentence = 5
+	// comparedWordCount is the number of final words, which include the verb, that tell Hindi
+	// from Gujarati.
+	comparedWordCount = 6
 )
 
 // wordAnalysis describes one word in Latin letters.
 type wordAnalysis struct {
-	// candidates is in order of cost. It is empty if the word is best left in Latin letters.
+	latin string
+	// candidates holds the readings in the source language, in order of cost.
 	candidates []candidate
-	// Each evidence is a log-likelihood ratio in favor of the source language: against English or
-	// random letters, and against the other one of Hindi and Gujarati.
-	evidenceAgainstForeign, evidenceAgainstOther float32
+	// The word's cost in the source language, and as English or random letters.
+	sourceCost, foreignCost float32
 }
 
 // analyzeWord takes a result of normalizeLatin.
 func (speller *Speller) analyzeWord(latin string, language indic.Language) *wordAnalysis {
-	candidates := speller.models[language].listLatinCandidates(latin)
-	if len(candidates) == 0 {
-		return &wordAnalysis{evidenceAgainstForeign: -maxCounterEvidence}
+	analysis := &wordAnalysis{
+		latin:       latin,
+		candidates:  speller.models[language].listLatinCandidates(latin),
+		foreignCost: min(speller.english.computeCost(latin), unknownWordCost+randomLetterCost*float32(len(latin))),
 	}
-	best, englishCost := candidates[0], speller.english.computeCost(latin)
-	foreignCost := min(englishCost, unknownWordCost+randomLetterCost*float32(len(latin)))
-	analysis := &wordAnalysis{evidenceAgainstForeign: limitEvidence(foreignCost - best.cost)}
-	if best.cost < englishCost+borrowingCost {
-		analysis.candidates = candidates
-	}
-	otherCost := infiniteCost
-	if others := speller.models[language.Other()].findKnownWords(latin, 1, 0); len(others) > 0 {
-		otherCost = others[0].cost
-	}
-	analysis.evidenceAgainstOther = limitEvidence(otherCost - best.cost)
-	if !best.isIndexed {
-		analysis.evidenceAgainstForeign = min(analysis.evidenceAgainstForeign, maxUnknownWordEvidence)
-	}
+	analysis.sourceCost = getMinCost(analysis.candidates)
 	return analysis
 }
 
-func (model *languageModel) listLatinCandidates(latin string) []candidate {
-	if len(latin) > maxWordLength {
-		return nil
-	}
-	candidates := model.findKnownWords(latin, latinCandidateCount, latinCostMargin)
-	if len(candidates) == 0 || candidates[0].cost > maxCommonWordCost {
-		if word, isFound := model.spellUnknownWord(latin); isFound {
-			word.isIndexed = model.Words.findCost(word.key) < infiniteCost
-			candidates = insertCandidate(candidates, word)
+func (analysis *wordAnalysis) isConfirmed() bool {
+	return len(analysis.candidates) > 0 && analysis.candidates[0].isConfirmed
+}
+
+// isConvertible reports whether the word's best reading is likelier than leaving it unchanged.
+func (analysis *wordAnalysis) isConvertible() bool {
+	return analysis.sourceCost < analysis.foreignCost+borrowingCost
+}
+
+// isForeign reports whether the Latin words of a sentence score as English or another foreign
+// language. It takes the sentence's result of selectReadings.
+func isForeign(words []latinWord, readings []reading, hasNativeWord bool) bool {
+	var totalEvidence float32
+	unknownCount := 0
+	for index, word := range words {
+		costInContext := word.sourceCost
+		if word.isConvertible() {
+			costInContext = readings[word.tokenIndex].cost
+		}
+		evidence := computeEvidence(costInContext, word.foreignCost)
+		if index > 0 && word.isCapitalized {
+			evidence = max(-maxNameEvidence, min(maxNameEvidence, evidence))
+		}
+		totalEvidence += evidence
+		if word.isConvertible() && !word.isConfirmed() {
+			unknownCount++
 		}
 	}
-	return candidates
-}
-
-func limitEvidence(evidence float32) float32 {
-	return max(-maxCounterEvidence, min(maxEvidence, evidence))
-}
-
-// isSourceLanguage reports whether the Latin words of a sentence score as the source language.
-func isSourceLanguage(words []latinWord) bool {
-	var againstForeign, againstOther float32
-	for _, word := range words {
-		againstForeign += word.evidenceAgainstForeign
-		againstOther += word.evidenceAgainstOther
+	var minEvidence float32 = minEvidenceAgainstForeign
+	if hasNativeWord {
+		minEvidence = minEvidenceInMixedSentence
 	}
-	return againstForeign > minEvidence && againstOther > -otherLanguageCost
+	// Any language with simple syllables can be spelled in native script, but not with known words.
+	hasKnownWords := unknownCount <= max(1, len(words)/2)
+	return !hasKnownWords || totalEvidence <= minEvidence
+}
+
+// isLikelierLanguage reports whether a sentence's Latin words, which were analyzed as the other
+// one of Hindi and Gujarati, score clearly better as the model's language.
+func (model *loadedModel) isLikelierLanguage(words []latinWord) bool {
+	var totalEvidence float32
+	for _, word := range words[max(0, len(words)-comparedWordCount):] {
+		cost := getMinCost(model.findKnownWords(word.latin, 1))
+		if !word.isConfirmed() {
+			cost = min(cost, word.sourceCost) // An unknown word could belong to either language.
+		}
+		totalEvidence += computeEvidence(word.sourceCost, cost)
+	}
+	return totalEvidence <= minEvidenceAgainstOther
+}
+
+// computeEvidence returns one word's limited log-likelihood ratio in favor of the source language.
+func computeEvidence(sourceCost, alternativeCost float32) float32 {
+	if sourceCost == alternativeCost {
+		return 0 // Both may be infinite.
+	}
+	limit := max(minEvidenceLimit, evidenceLimitBase-min(sourceCost, alternativeCost))
+	return max(-limit, min(limit, alternativeCost-sourceCost))
 }

@@ -15,6 +15,8 @@ const (
 	costUnit = 0.1
 	// notAWord is the stored cost of a node that is only a prefix.
 	notAWord = math.MaxUint8
+	// UnconfirmedWordCost is the cost of a word that the corpus has only once. Other words cost less.
+	UnconfirmedWordCost = 18
 )
 
 var infiniteCost = float32(math.Inf(1))
@@ -37,13 +39,18 @@ type WordIndex struct {
 	costs, minCosts []byte
 }
 
-// GetSuffixMarker returns the prefix under which a WordIndex lists the suffixes that can attach
-// to a stem that ends in lastCharacter.
+// The prefixes under which a WordIndex lists the suffixes that follow a consonant or a vowel.
+const (
+	consonantSuffixMarker = '-'
+	vowelSuffixMarker     = '+'
+)
+
+// GetSuffixMarker returns the prefix of the suffixes for a stem that ends in lastCharacter.
 func GetSuffixMarker(lastCharacter rune) rune {
 	if indic.IsConsonant(lastCharacter) {
-		return '-'
+		return consonantSuffixMarker
 	}
-	return '+'
+	return vowelSuffixMarker
 }
 
 // NewWordIndex indexes the keys of costs, which are words or suffixes after their GetSuffixMarker.
@@ -91,6 +98,11 @@ func (index *WordIndex) findDescendant(node trie.Node, text string) (descendant 
 func (index *WordIndex) findCost(word string) float32 {
 	node, _ := index.findDescendant(trie.Root, word)
 	return decodeCost(index.costs[node])
+}
+
+// HasWord reports whether word is in the index.
+func (index *WordIndex) HasWord(word string) bool {
+	return index.findCost(word) < infiniteCost
 }
 
 func (index *WordIndex) write(writer *modelfile.Writer) {

@@ -1,34 +1,46 @@
 package spelling
 
 import (
+	"iter"
 	"strings"
+	"unicode"
+
+	"golang.org/x/text/unicode/norm"
 
 	"mitthu/server/internal/decoder"
+	"mitthu/server/internal/ngram"
 	"mitthu/server/internal/vocabulary"
 )
 
 // MaxGraphoneLength is the largest number of Latin letters in one of Model.Graphones.
 const MaxGraphoneLength = 5
 
-var (
+const (
+	// usualMatchCount is the capacity to allocate for the graphones of one lattice position.
+	usualMatchCount = 12
 	// minIrregularStemLength is the number of letters that an irregular word needs to match the
 	// start of a longer word, as in "officema".
 	minIrregularStemLength = 4
 
-	latinCandidateCount         = 6
-	latinCostMargin     float32 = 7
+	// graphoneCostWeight is above 1 because a graphone's cost ignores the rest of the word, and so
+	// underrates how unlikely an unusual romanization is.
+	graphoneCostWeight  = 1.15
+	latinCandidateCount = 6
+	maxLatinEditCost    = 7
+	latinCostMargin     = 7
 
-	// A word that the index lacks costs unknownWordCost plus its weighted graphone n-gram cost.
-	unknownWordCost       float32 = 4
-	graphoneWeight        float32 = 1
-	graphoneBeamWidth             = 4
-	graphoneBeamThreshold float32 = 6
+	// A word with a candidate below this cost needs no search for a spelling outside the index.
+	maxCommonWordCost = 14
+	// A word that the index lacks costs unknownWordCost plus its graphone n-gram cost.
+	unknownWordCost       = 4
+	graphoneBeamWidth     = 4
+	graphoneBeamThreshold = 6
 )
 
-// normalizeLatin returns word in lowercase, with plain apostrophes, and with each run of three
-// or more equal letters ("haaaan") reduced to one.
+// normalizeLatin returns word in lowercase, without diacritics, with plain apostrophes, and with
+// each run of three or more equal letters ("haaaan") reduced to one.
 func normalizeLatin(word string) string {
-	remainder := strings.ReplaceAll(strings.ToLower(word), "’", "'")
+	remainder := strings.Map(simplifyCharacter, norm.NFD.String(word))
 	normalized := make([]byte, 0, len(remainder))
 	for remainder != "" {
 		runLength := 1
@@ -44,9 +56,14 @@ func normalizeLatin(word string) string {
 	return string(normalized)
 }
 
-func getMaxRomanizationCost(latin string) float32 {
-	const baseCost, letterCost = 7, 1
-	return float32(baseCost + letterCost*len(latin))
+func simplifyCharacter(character rune) rune {
+	switch {
+	case character == '’':
+		return '\''
+	case unicode.IsMark(character):
+		return -1
+	}
+	return unicode.ToLower(character)
 }
 
 // getPosition returns the lattice position after letterCount Latin letters. Each letter has two
@@ -58,52 +75,78 @@ func getPosition(letterCount int, isBeforeVowelSign bool) int {
 	return 2 * letterCount
 }
 
-// listGraphoneOptions returns an option for each graphone that matches a part of latin.
-func (model *languageModel) listGraphoneOptions(latin string) []decoder.Option {
-	const usualOptionsPerLetter = 24
-	options := make([]decoder.Option, 0, usualOptionsPerLetter*len(latin))
-	for start := range len(latin) {
-		for end := min(start+MaxGraphoneLength, len(latin)); end > start; end-- {
-			ids := model.graphoneIDs[latin[start:end]]
-			for index, id := range ids {
-				graphone := &model.Graphones[id]
-				startPosition := getPosition(start, StartsWithVowelSign(graphone.Native))
-				if startPosition >= 0 && (graphone.Follower == BeforeEnd) == (end == len(latin)) {
-					endPosition := getPosition(end, graphone.Follower == BeforeVowelSign)
-					options = append(options, decoder.Option{Start: startPosition, End: endPosition, Words: ids[index : index+1]})
+// graphoneMatch is a graphone between two lattice positions.
+type graphoneMatch struct {
+	id         ngram.WordID
+	start, end int
+}
+
+// matchGraphones yields each graphone that matches a part of latin.
+func (model *loadedModel) matchGraphones(latin string) iter.Seq[graphoneMatch] {
+	return func(yield func(graphoneMatch) bool) {
+		for start := range len(latin) {
+			for end := min(start+MaxGraphoneLength, len(latin)); end > start; end-- {
+				for _, id := range model.graphoneIDs[latin[start:end]] {
+					graphone := &model.Graphones[id]
+					if (graphone.Follower == BeforeEnd) != (end == len(latin)) {
+						continue
+					}
+					match := graphoneMatch{id, getPosition(start, StartsWithVowelSign(graphone.Native)), getPosition(end, graphone.Follower == BeforeVowelSign)}
+					if match.start >= 0 && !yield(match) {
+						return
+					}
 				}
 			}
 		}
 	}
-	return options
 }
 
 // buildRomanizationLattice returns the edits of the irregular words that latin starts with, and
-// those of its graphone options.
-func (model *languageModel) buildRomanizationLattice(latin string, options []decoder.Option) editLattice {
+// those of its graphones.
+func (model *loadedModel) buildRomanizationLattice(latin string) editLattice {
 	lattice := make(editLattice, getPosition(len(latin), false)+1)
+	for position := range lattice {
+		lattice[position] = make([]edit, 0, usualMatchCount)
+	}
 	for end := len(latin); end >= min(minIrregularStemLength, len(latin)); end-- {
 		for _, id := range model.irregularWordIDs[latin[:end]] {
 			word := &model.IrregularWords[id]
 			lattice[0] = append(lattice[0], edit{getPosition(end, false), word.Native, word.Cost})
 		}
 	}
-	for _, option := range options {
-		graphone := &model.Graphones[option.Words[0]]
-		lattice[option.Start] = append(lattice[option.Start], edit{option.End, graphone.Native, graphone.Cost})
+	for match := range model.matchGraphones(latin) {
+		graphone := &model.Graphones[match.id]
+		lattice[match.start] = append(lattice[match.start], edit{match.end, graphone.Native, graphoneCostWeight * graphone.Cost})
 	}
 	return lattice
 }
 
+// listLatinCandidates returns the words that latin may stand for, in order of cost.
+func (model *loadedModel) listLatinCandidates(latin string) []candidate {
+	candidates := model.findKnownWords(latin, latinCandidateCount)
+	if getMinCost(candidates) > maxCommonWordCost && len(latin) <= maxWordLength {
+		if word, isFound := model.spellUnknownWord(latin); isFound {
+			candidates = insertCandidate(candidates, word)
+		}
+	}
+	return candidates
+}
+
 // findKnownWords returns the words of the index that latin may stand for, in order of cost.
-func (model *languageModel) findKnownWords(latin string, maxCount int, maxCostMargin float32) []candidate {
-	lattice := model.buildRomanizationLattice(latin, model.listGraphoneOptions(latin))
-	return model.Words.findCandidates(lattice, searchLimits{maxCount, getMaxRomanizationCost(latin), maxCostMargin})
+func (model *loadedModel) findKnownWords(latin string, maxCount int) []candidate {
+	if len(latin) > maxWordLength {
+		return nil
+	}
+	lattice := model.buildRomanizationLattice(latin)
+	return model.Words.findCandidates(lattice, searchLimits{maxCount, maxLatinEditCost, latinCostMargin})
 }
 
 // spellUnknownWord returns the likeliest native spelling of latin, regardless of the index.
-func (model *languageModel) spellUnknownWord(latin string) (word candidate, isFound bool) {
-	options := model.listGraphoneOptions(latin)
+func (model *loadedModel) spellUnknownWord(latin string) (word candidate, isFound bool) {
+	options := make([]decoder.Option, 0, usualMatchCount*getPosition(len(latin), false))
+	for match := range model.matchGraphones(latin) {
+		options = append(options, decoder.Option{Start: match.start, End: match.end, Words: []ngram.WordID{match.id}})
+	}
 	search := decoder.Decoder{Model: model.GraphoneNgrams, BeamWidth: graphoneBeamWidth, BeamThreshold: graphoneBeamThreshold}
 	paths := search.FindPaths(options, getPosition(len(latin), false), 1)
 	if len(paths) == 0 {
@@ -113,5 +156,5 @@ func (model *languageModel) spellUnknownWord(latin string) (word candidate, isFo
 	for _, index := range paths[0].OptionIndexes {
 		text.WriteString(model.Graphones[options[index].Words[0]].Native)
 	}
-	return candidate{key: vocabulary.MakeKey(text.String()), cost: unknownWordCost - graphoneWeight*paths[0].Score}, true
+	return candidate{key: vocabulary.MakeKey(text.String()), cost: unknownWordCost - paths[0].Score}, true
 }

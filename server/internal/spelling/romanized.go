@@ -18,13 +18,14 @@ var numberSuffixes = strings.Fields("am pm st nd rd th k g gm kg mg l ml m cm mm
 // latinWord is a token that may be romanized Hindi or Gujarati.
 type latinWord struct {
 	*wordAnalysis
-	tokenIndex int
+	tokenIndex    int
+	isCapitalized bool
 }
 
 // conversion is the state of one ConvertRomanized call.
 type conversion struct {
 	speller  *Speller
-	model    *languageModel
+	model    *loadedModel
 	analyses map[string]*wordAnalysis
 }
 
@@ -42,7 +43,7 @@ func (speller *Speller) ConvertRomanized(text string, language indic.Language) (
 		for _, token := range conversion.convertSentence(sentence) {
 			output.WriteString(token.Text)
 			hasWord = hasWord || isWord(token)
-			hasNativeWord = hasNativeWord || token.Kind == indic.HindiWord || token.Kind == indic.GujaratiWord
+			hasNativeWord = hasNativeWord || isNativeWord(token)
 		}
 	}
 	if hasWord && !hasNativeWord {
@@ -55,9 +56,20 @@ func (conversion *conversion) convertSentence(tokens []indic.Token) []indic.Toke
 	if !isMostlyLatin(tokens) {
 		return tokens
 	}
-	tokens = conversion.joinDigitSpellings(tokens)
-	if words := conversion.analyzeWords(tokens); isSourceLanguage(words) {
-		conversion.model.replaceWords(tokens, words)
+	tokens = conversion.model.joinDigitSpellings(tokens)
+	words, candidates := conversion.analyzeWords(tokens), map[int][]candidate{}
+	for _, word := range words {
+		if word.isConvertible() {
+			candidates[word.tokenIndex] = word.candidates
+		}
+	}
+	readings := conversion.model.selectReadings(tokens, candidates)
+	otherModel := conversion.speller.models[conversion.model.language.Other()]
+	if !isForeign(words, readings, slices.ContainsFunc(tokens, isNativeWord)) && !otherModel.isLikelierLanguage(words) {
+		for index := range candidates {
+			tokens[index] = readings[index].token
+			tokens[index].Text = conversion.model.restoreSpelling(tokens[index].Text)
+		}
 	}
 	return tokens
 }
@@ -76,11 +88,11 @@ func isMostlyLatin(tokens []indic.Token) bool {
 }
 
 // joinDigitSpellings makes one token of each chat spelling that starts with a digit: "6e" for છે.
-func (conversion *conversion) joinDigitSpellings(tokens []indic.Token) []indic.Token {
+func (model *loadedModel) joinDigitSpellings(tokens []indic.Token) []indic.Token {
 	joined := make([]indic.Token, 0, len(tokens))
 	for index, token := range tokens {
 		if index > 0 && tokens[index-1].Kind == indic.Number && token.Kind == indic.LatinWord {
-			if text := tokens[index-1].Text + token.Text; conversion.model.irregularWordIDs[text] != nil {
+			if text := tokens[index-1].Text + token.Text; model.irregularWordIDs[strings.ToLower(text)] != nil {
 				joined, token.Text = joined[:len(joined)-1], text
 			}
 		}
@@ -103,7 +115,7 @@ func (conversion *conversion) analyzeWords(tokens []indic.Token) []latinWord {
 		if conversion.analyses[latin] == nil {
 			conversion.analyses[latin] = conversion.speller.analyzeWord(latin, conversion.model.language)
 		}
-		words = append(words, latinWord{conversion.analyses[latin], index})
+		words = append(words, latinWord{conversion.analyses[latin], index, strings.ContainsFunc(token.Text, unicode.IsUpper) && !hasInnerUppercase(token.Text)})
 	}
 	return words
 }

@@ -7,8 +7,6 @@ import (
 )
 
 const (
-	// anyCharacter is the output of an edit that matches every character.
-	anyCharacter = "*"
 	// minStemLength is the number of characters that a word needs to take a suffix.
 	minStemLength = 3
 	// minStemCost applies to the stem of a word that the index lacks: such a word is rare even if
@@ -16,30 +14,21 @@ const (
 	minStemCost = 11
 )
 
-// edit rewrites the input up to the lattice position end as output.
-type edit struct {
-	end    int
-	output string
-	cost   float32
-}
-
-// editLattice lists the edits that start at each position. A path from the first position to the
-// last one spells a word that the input may stand for.
-type editLattice [][]edit
-
 // candidate is a word that the input may stand for.
 type candidate struct {
 	// key is the word in the form of vocabulary.MakeKey.
 	key string
 	// cost is the sum of the word's own cost and the costs of the edits.
 	cost float32
-	// isIndexed is false for a word that was composed from a stem and a suffix, or from graphones.
-	isIndexed bool
+	// isConfirmed is false for a word that the corpus has only once, and for one that was composed
+	// from a stem and a suffix or from graphones.
+	isConfirmed bool
 }
 
 // searchLimits bounds the results of a search, and with them its time.
 type searchLimits struct {
-	maxCount    int
+	maxCount int
+	// maxEditCost is relative to the lattice's cheapest path.
 	maxEditCost float32
 	// maxCostMargin is the largest cost difference from the best candidate.
 	maxCostMargin float32
@@ -48,9 +37,10 @@ type searchLimits struct {
 // wordSearch is a depth-first, branch-and-bound intersection of a lattice and a word index.
 type wordSearch struct {
 	searchLimits
-	index      *WordIndex
-	lattice    editLattice
-	candidates []candidate
+	index          *WordIndex
+	lattice        editLattice
+	remainingCosts []float32
+	candidates     []candidate
 	// costBound is the cost that a further candidate must be below.
 	costBound float32
 }
@@ -68,19 +58,26 @@ type searchState struct {
 // in order of cost.
 func (index *WordIndex) findCandidates(lattice editLattice, limits searchLimits) []candidate {
 	search := wordSearch{searchLimits: limits, index: index, lattice: lattice, costBound: infiniteCost}
+	search.remainingCosts = lattice.computeRemainingCosts()
 	search.visitState(searchState{}, make([]rune, 0, 2*maxWordLength))
 	return search.candidates
 }
 
+// exceedsLimits reports whether every candidate that extends state would cost too much.
+func (search *wordSearch) exceedsLimits(state searchState) bool {
+	minEditCost := state.editCost + search.remainingCosts[state.position]
+	minWordCost := state.stemCost + decodeCost(search.index.minCosts[state.node])
+	return minEditCost-search.remainingCosts[0] > search.maxEditCost || minEditCost+minWordCost >= search.costBound
+}
+
 func (search *wordSearch) visitState(state searchState, prefix []rune) {
-	cost := state.editCost + state.stemCost
-	if cost+decodeCost(search.index.minCosts[state.node]) >= search.costBound {
+	if search.exceedsLimits(state) {
 		return
 	}
-	wordCost := decodeCost(search.index.costs[state.node])
+	cost, wordCost := state.editCost+state.stemCost, decodeCost(search.index.costs[state.node])
 	isAtEnd := state.position == len(search.lattice)-1
 	if isAtEnd && cost+wordCost < search.costBound {
-		search.addCandidate(candidate{string(prefix), cost + wordCost, state.stemCost == 0})
+		search.addCandidate(candidate{string(prefix), cost + wordCost, state.stemCost == 0 && wordCost < UnconfirmedWordCost})
 	}
 	for _, edit := range search.lattice[state.position] {
 		search.applyEdit(state, edit, prefix)
@@ -96,13 +93,15 @@ func (search *wordSearch) visitState(state searchState, prefix []rune) {
 
 func (search *wordSearch) applyEdit(state searchState, edit edit, prefix []rune) {
 	state.position, state.editCost = edit.end, state.editCost+edit.cost
-	if state.editCost > search.maxEditCost {
+	if search.exceedsLimits(state) {
 		return
 	}
 	if edit.output == anyCharacter {
 		start, end := search.index.words.GetChildren(state.node)
 		for state.node = start; state.node < end; state.node++ {
-			search.visitState(state, append(prefix, rune(search.index.words.GetLabel(state.node))))
+			if character := rune(search.index.words.GetLabel(state.node)); character != consonantSuffixMarker && character != vowelSuffixMarker {
+				search.visitState(state, append(prefix, character))
+			}
 		}
 		return
 	}
@@ -133,4 +132,12 @@ func insertCandidate(candidates []candidate, item candidate) []candidate {
 	}
 	candidates = slices.DeleteFunc(candidates, func(other candidate) bool { return other.key == item.key })
 	return slices.Insert(candidates, position, item)
+}
+
+// getMinCost takes candidates in order of cost.
+func getMinCost(candidates []candidate) float32 {
+	if len(candidates) == 0 {
+		return infiniteCost
+	}
+	return candidates[0].cost
 }

@@ -23,13 +23,13 @@ type LanguageModelProvider interface {
 
 // Speller is immutable and safe for concurrent use. Its methods require a valid language.
 type Speller struct {
-	models      map[indic.Language]*languageModel
+	models      map[indic.Language]*loadedModel
 	english     *EnglishModel
 	obscenities *regexp.Regexp
 }
 
-// languageModel is all that the speller knows about one language.
-type languageModel struct {
+// loadedModel is all that the speller knows about one language.
+type loadedModel struct {
 	*Model
 	language   indic.Language
 	vocabulary *vocabulary.Vocabulary
@@ -41,10 +41,10 @@ type languageModel struct {
 
 // LoadSpeller reads the directory "spelling" of files.
 func LoadSpeller(files fs.FS, provider LanguageModelProvider) (*Speller, error) {
-	speller := &Speller{models: map[indic.Language]*languageModel{}}
+	speller := &Speller{models: map[indic.Language]*loadedModel{}}
 	var err error
 	for _, language := range indic.Languages {
-		if speller.models[language], err = loadLanguageModel(files, provider, language); err != nil {
+		if speller.models[language], err = loadModel(files, provider, language); err != nil {
 			return nil, err
 		}
 	}
@@ -57,8 +57,8 @@ func LoadSpeller(files fs.FS, provider LanguageModelProvider) (*Speller, error) 
 	return speller, nil
 }
 
-func loadLanguageModel(files fs.FS, provider LanguageModelProvider, language indic.Language) (*languageModel, error) {
-	model := &languageModel{language: language}
+func loadModel(files fs.FS, provider LanguageModelProvider, language indic.Language) (*loadedModel, error) {
+	model := &loadedModel{language: language}
 	var err error
 	if model.Model, err = readModelFile(files, string(language), readModel); err != nil {
 		return nil, err
@@ -80,7 +80,7 @@ func indexByLatin(graphones []Graphone) map[string][]ngram.WordID {
 }
 
 // restoreSpelling returns the standard spelling of a vocabulary key, or key if none is known.
-func (model *languageModel) restoreSpelling(key string) string {
+func (model *loadedModel) restoreSpelling(key string) string {
 	stem, _ := model.vocabulary.SplitSuffix(key)
 	if id := model.vocabulary.FindID(stem); id != ngram.Unknown {
 		return strings.Replace(key, stem, model.vocabulary.GetSpelling(id), 1)
@@ -88,6 +88,10 @@ func (model *languageModel) restoreSpelling(key string) string {
 	return key
 }
 
+func isNativeWord(token indic.Token) bool {
+	return token.Kind == indic.HindiWord || token.Kind == indic.GujaratiWord
+}
+
 func isWord(token indic.Token) bool {
-	return token.Kind == indic.HindiWord || token.Kind == indic.GujaratiWord || token.Kind == indic.LatinWord || token.Kind == indic.OtherWord
+	return isNativeWord(token) || token.Kind == indic.LatinWord || token.Kind == indic.OtherWord
 }

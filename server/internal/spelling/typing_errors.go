@@ -12,14 +12,8 @@ import (
 	"mitthu/server/internal/table"
 )
 
-const (
-	// keystrokeErrorCost applies to any wrong, missing, extra or transposed character.
-	keystrokeErrorCost = 9
-	// completionCost applies once to an unfinished word, and completionCharacterCost to each
-	// character that it lacks.
-	completionCost          = 5
-	completionCharacterCost = 0.4
-)
+// keystrokeErrorCost applies to any wrong, missing, extra or transposed character.
+const keystrokeErrorCost = 10
 
 // confusion is a phonetic typing error. Either text may be empty.
 type confusion struct {
@@ -40,11 +34,10 @@ func readConfusions(files fs.FS, language indic.Language) ([]confusion, error) {
 	return confusions, err
 }
 
-// buildCorrectionLattice returns the corrections and completions of a word in native script.
-// Its positions are the byte offsets of word, then the inside of a completion, then the end.
+// buildCorrectionLattice returns the corrections of a word in native script. Its positions are
+// the byte offsets of word.
 func buildCorrectionLattice(word string, confusions []confusion) editLattice {
-	inCompletion, atEnd := len(word)+1, len(word)+2
-	lattice := make(editLattice, atEnd+1)
+	lattice := make(editLattice, len(word)+1)
 	for start, character := range word {
 		end := start + utf8.RuneLen(character)
 		lattice[start] = slices.Concat(
@@ -53,12 +46,7 @@ func buildCorrectionLattice(word string, confusions []confusion) editLattice {
 			listKeystrokeEdits(word, start, end),
 		)
 	}
-	lattice[len(word)] = slices.Concat(
-		[]edit{{atEnd, "", 0}},
-		listConfusionEdits(word, len(word), confusions),
-		[]edit{{inCompletion, "", completionCost}},
-	)
-	lattice[inCompletion] = []edit{{atEnd, "", 0}, {inCompletion, anyCharacter, completionCharacterCost}}
+	lattice[len(word)] = listConfusionEdits(word, len(word), confusions)
 	return lattice
 }
 

@@ -3,6 +3,7 @@ package training
 import (
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"mitthu/server/internal/indic"
 	"mitthu/server/internal/spelling"
@@ -16,7 +17,7 @@ const (
 	attachedMarks = "\u0902\u0903\u094D\u0A82\u0A83\u0ACD"
 )
 
-// segment is a native letter or vowel sign with its attachedMarks.
+// segment is a native letter, geminate or vowel sign, with its attachedMarks.
 type segment struct {
 	text     string
 	follower spelling.Follower
@@ -26,7 +27,7 @@ func splitSegments(word string) []segment {
 	var segments []segment
 	for _, character := range word {
 		last := len(segments) - 1
-		if last >= 0 && strings.ContainsRune(attachedMarks, character) {
+		if last >= 0 && (strings.ContainsRune(attachedMarks, character) || isGeminate(segments[last].text, character)) {
 			segments[last].text += string(character)
 			continue
 		}
@@ -40,6 +41,13 @@ func splitSegments(word string) []segment {
 		}
 	}
 	return segments
+}
+
+// isGeminate reports whether text is a consonant with virama, and next the same consonant or the
+// one after it in the alphabet, which is its aspirate: च्च, च्छ.
+func isGeminate(text string, next rune) bool {
+	first, size := utf8.DecodeRuneInString(text)
+	return (text[size:] == "\u094D" || text[size:] == "\u0ACD") && (next == first || next == first+1)
 }
 
 // link is a segment and the Latin letters that stand for it, if any.

@@ -14,8 +14,6 @@ const (
 	minEnglishCount        = 3
 	letterOrder            = 4
 	letterPruningThreshold = 2
-	// englishAbbreviationCost is added to the cost of a word for each of its chat spellings.
-	englishAbbreviationCost = 2
 )
 
 func trainEnglishModel(paths Paths) (*spelling.EnglishModel, error) {
@@ -42,10 +40,13 @@ func trainEnglishModel(paths Paths) (*spelling.EnglishModel, error) {
 			costs[word] = computeCost(entry.Count / totalCount)
 		}
 	}
-	err = readChatSpellings(paths, spelling.EnglishCode, func(word string, spellings []string) {
-		for _, abbreviation := range spellings {
-			costs[abbreviation] = costs[word] + englishAbbreviationCost
+	chatWords, err := readChatWords(paths, spelling.EnglishCode)
+	for _, word := range chatWords {
+		for _, text := range append(word.spellings, word.text) {
+			if cost, isFound := costs[text]; !isFound || cost > computeCost(word.minProbability) {
+				costs[text] = computeCost(word.minProbability)
+			}
 		}
-	})
+	}
 	return &spelling.EnglishModel{Words: spelling.NewWordIndex(costs), LetterNgrams: letters.Estimate(letterPruningThreshold)}, err
 }

@@ -3,6 +3,7 @@ package training
 import (
 	"cmp"
 	"slices"
+	"strings"
 
 	"mitthu/server/internal/ngram"
 	"mitthu/server/internal/spelling"
@@ -17,9 +18,9 @@ const (
 	graphonePruningThreshold = 1
 
 	// A pair is irregular if its graphones cost this much more than the corpus says it should.
-	minIrregularityCost = 2
+	minIrregularityCost = 1
 	// A rarer romanization of a word is likely to be a typing or alignment error.
-	minIrregularProbability = 0.05
+	minIrregularProbability = 0.1
 )
 
 // trainGraphones returns a model that lacks only its word index.
@@ -87,10 +88,10 @@ func selectGraphones(romanizations []romanization, alignments [][]link) []spelli
 		}
 		segments := splitSegments(word.native)
 		for start := range segments {
-			var text string
+			var text strings.Builder
 			for _, last := range segments[start:] {
-				text += last.text
-				segmentWeights[segment{text, last.follower}] += word.weight
+				text.WriteString(last.text)
+				segmentWeights[segment{text.String(), last.follower}] += word.weight
 			}
 		}
 	}

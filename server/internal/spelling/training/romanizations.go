@@ -3,26 +3,38 @@ package training
 import (
 	"cmp"
 	"maps"
-	"os"
 	"path/filepath"
+	"regexp"
 	"slices"
 	"strconv"
 	"strings"
 
 	"mitthu/server/internal/corpus"
 	"mitthu/server/internal/indic"
-	"mitthu/server/internal/table"
+	"mitthu/server/internal/spelling"
 	"mitthu/server/internal/vocabulary"
 )
 
 const (
 	// unseenSpellingCount is the count that each word reserves for romanizations not in the corpus.
 	unseenSpellingCount = 1
+	// pairCountDiscount mostly affects a pair that occurs once, which may be a typing error
+	// unless it is an English word.
+	pairCountDiscount = 0.65
+	// loanwordFactor scales the weight of a pair in English spelling, which is not phonetic.
+	loanwordFactor = 0.25
 	// maxWordWeight keeps a few frequent words from deciding how their letters are romanized.
 	maxWordWeight = 20
 	// chatWordWeight is the total weight of the chat spellings of one word.
-	chatWordWeight = 60
+	chatWordWeight               = 60
+	firstChatSpellingProbability = 0.6
+	// silentVowelFactor scales a pair that writes the silent final vowel ("naama" for નામ), which
+	// the corpus often does and chat does not.
+	silentVowelFactor = 0.15
 )
+
+// silentVowelPattern matches a final consonant that is not part of a conjunct.
+var silentVowelPattern = regexp.MustCompile(`[^्્][क-हક-હ]$`)
 
 // wordPair is a vocabulary key and one way to type it in lowercase Latin letters.
 type wordPair struct {
@@ -38,7 +50,7 @@ type romanization struct {
 }
 
 // readRomanizations returns the distinct pairs of the corpus and the chat spellings, sorted.
-func readRomanizations(paths Paths, language indic.Language) ([]romanization, error) {
+func readRomanizations(paths Paths, language indic.Language, englishWords *spelling.WordIndex) ([]romanization, error) {
 	pairCounts, err := countCorpusPairs(paths.CorpusDirectory, language)
 	if err != nil {
 		return nil, err
@@ -54,24 +66,26 @@ func readRomanizations(paths Paths, language indic.Language) ([]romanization, er
 	}
 	for pair, count := range pairCounts {
 		wordCount := float64(wordCounts[pair.native] + unseenSpellingCount)
-		addPair(pair, float64(count)/wordCount, min(wordCount, maxWordWeight))
-	}
-	err = readChatSpellings(paths, string(language), func(word string, spellings []string) {
-		for rank, latin := range spellings {
-			// The spellings are listed by frequency, which is taken to follow Zipf's law.
-			addPair(wordPair{vocabulary.MakeKey(word), latin}, 0.6/float64(rank+1), chatWordWeight)
+		probability, wordWeight := (float64(count)-pairCountDiscount)/wordCount, min(wordCount, maxWordWeight)
+		if englishWords.HasWord(pair.latin) {
+			probability, wordWeight = float64(count)/wordCount, loanwordFactor*wordWeight
 		}
-	})
+		if strings.HasSuffix(pair.latin, "a") && silentVowelPattern.MatchString(pair.native) {
+			probability *= silentVowelFactor
+		}
+		addPair(pair, probability, wordWeight)
+	}
+	chatWords, err := readChatWords(paths, string(language))
+	for _, word := range chatWords {
+		for rank, latin := range word.spellings {
+			// The frequencies of the spellings are taken to follow Zipf's law.
+			probability := max(minIrregularProbability, firstChatSpellingProbability/float64(rank+1))
+			addPair(wordPair{vocabulary.MakeKey(word.text), latin}, probability, chatWordWeight)
+		}
+	}
 	return slices.SortedFunc(maps.Values(romanizations), func(first, second romanization) int {
 		return cmp.Or(cmp.Compare(first.native, second.native), cmp.Compare(first.latin, second.latin))
 	}), err
-}
-
-func readChatSpellings(paths Paths, languageCode string, handleWord func(word string, spellings []string)) error {
-	return table.ReadRows(os.DirFS(paths.DataDirectory), "spelling/chat."+languageCode+".tsv", func(row table.Row) error {
-		handleWord(row.Get("word"), strings.Fields(row.Get("spellings")))
-		return nil
-	})
 }
 
 func countCorpusPairs(corpusDirectory string, language indic.Language) (map[wordPair]int, error) {

@@ -31,7 +31,7 @@ func WriteModels(paths Paths) error {
 		return err
 	}
 	for _, language := range indic.Languages {
-		model, err := trainModel(paths, language)
+		model, err := trainModel(paths, language, english.Words)
 		if err != nil {
 			return err
 		}
@@ -42,8 +42,8 @@ func WriteModels(paths Paths) error {
 	return nil
 }
 
-func trainModel(paths Paths, language indic.Language) (*spelling.Model, error) {
-	romanizations, err := readRomanizations(paths, language)
+func trainModel(paths Paths, language indic.Language, englishWords *spelling.WordIndex) (*spelling.Model, error) {
+	romanizations, err := readRomanizations(paths, language, englishWords)
 	if err != nil {
 		return nil, err
 	}

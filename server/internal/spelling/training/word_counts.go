@@ -11,11 +11,10 @@ import (
 	"mitthu/server/internal/vocabulary"
 )
 
-// Lowest probabilities of the words that the project's own data lists.
+// Lowest probabilities of the words of the lexicon.
 const (
-	minChatWordProbability = 5e-5
-	minLemmaProbability    = 2e-6
-	minFormProbability     = 3e-8
+	minLemmaProbability = 2e-6
+	minFormProbability  = 3e-8
 	// minFormShare is the lowest probability of an inflected form, relative to its lemma's.
 	minFormShare = 0.01
 )
@@ -40,7 +39,7 @@ type wordSource struct {
 	readRows    func(path string) ([]corpus.Frequency, error)
 }
 
-// listWordSources gives conversational text half of the weight, although it is a small part of the corpus.
+// listWordSources weights conversational text far above its share of the corpus.
 func listWordSources(paths Paths, language indic.Language) []wordSource {
 	inCorpus := func(pattern string) string { return filepath.Join(paths.CorpusDirectory, pattern) }
 	code := string(language)
@@ -139,8 +138,13 @@ func addListedWords(words map[string]wordStatistics, paths Paths, language indic
 		addText(headword.Lemma, minLemmaProbability)
 		lemmaProbability := words[vocabulary.MakeKey(headword.Lemma)].probability
 		for _, form := range headword.Paradigm {
-			addText(form.Text, max(minFormProbability, minFormShare*lemmaProbability))
+			// Inflect replaces a variant spelling by the standard one.
+			addText(headword.Paradigm.Inflect(form.Category, form.Agreement), max(minFormProbability, minFormShare*lemmaProbability))
 		}
 	}
-	return readChatSpellings(paths, string(language), func(word string, _ []string) { addText(word, minChatWordProbability) })
+	chatWords, err := readChatWords(paths, string(language))
+	for _, word := range chatWords {
+		addText(word.text, word.minProbability)
+	}
+	return err
 }
