@@ -7,7 +7,6 @@ import { getExpoGoProjectConfig, registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
-
 import { createBrowserServices } from './browserServices';
 import { createFakeApi } from './fakeApi';
 

@@ -1,6 +1,8 @@
 const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
+// Expo's Fast Refresh calls Promise.withResolvers, which Node 20 lacks.
+require('promise.withresolvers/auto');
 
 const config = getDefaultConfig(__dirname);
 // The app's source and node_modules are in the parent directory.

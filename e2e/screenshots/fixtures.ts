@@ -6,7 +6,7 @@ import type { Settings } from '../../src/domain/settings';
 import type { Translation } from '../../src/domain/translation';
 import { AppPage } from '../support/appPage';
 
-/** Longer than every entrance animation. */
+/** Longer than every animation. */
 const SETTLE_DELAY_MS = 600;
 
 declare global {

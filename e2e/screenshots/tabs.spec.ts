@@ -51,7 +51,8 @@ captureState('history-swiped', SAMPLES[1].hi, async (preview) => {
 captureState('history-undo', 'Deleted from history', async (preview) => {
   await launchOnTab(preview, 'History');
   await preview.swipeRow(preview.listRows.nth(1));
-  await preview.tapButton('Delete');
+  // Chromium can drop a tap that follows a fast synthetic swipe.
+  await preview.getButton('Delete').click();
 });
 
 captureState('history-search', SAMPLES[0].gu, async (preview) => {

@@ -63,7 +63,6 @@ export const STRINGS = {
     today: 'Today',
     yesterday: 'Yesterday',
     direction: (source: string, target: string) => `${source} → ${target}`,
-    directionLabel: (source: string, target: string) => `${source} to ${target}`,
     openHint: 'Opens in Translate',
     loading: 'Loading translations',
     noMatchesTitle: 'No matches',

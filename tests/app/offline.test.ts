@@ -34,7 +34,7 @@ test('a favorite can be opened, copied and shared offline', async () => {
   device.isConnected = false;
   await launchApp({ records: [createRecord({ isFavorite: true })] });
   await openTab('Favorites');
-  await pressButton(/^दूध/);
+  await pressButton(/दूध/);
 
   await pressButton('Copy translation');
   await pressButton('Share');

@@ -71,6 +71,18 @@ describe('status', () => {
     expect(queryOutput()).toBeNull();
   });
 
+  test('unsupported Latin text can be sent as the other language in one tap', async () => {
+    const api = await launchApp();
+    api.setBehavior({ errorCode: 'unsupported_language' });
+    await translateText('tame kem cho');
+    await pressButton('Translate from Gujarati');
+    expect(api.translateText.mock.lastCall?.[0]).toEqual({
+      text: 'tame kem cho',
+      from: 'gu',
+      to: 'hi',
+    });
+  });
+
   test('an unreachable server shows a connection error', async () => {
     const api = await launchApp();
     api.translateText.mockRejectedValueOnce(new Error('fetch failed'));
@@ -117,7 +129,7 @@ describe('stale output', () => {
   test('a late reply does not replace a loaded history item', async () => {
     const { reply } = await launchWithPendingRequest({ records: [createRecord()] });
     await openTab('History');
-    await pressButton(/^दूध/);
+    await pressButton(/दूध/);
     await reply.resolve(GUJARATI_GREETING);
     expect(queryOutput()).toHaveTextContent('દૂધ');
   });

@@ -30,17 +30,17 @@ export function RecordSummary({ record, ...props }: Props): ReactNode {
   const sourceSnippet = createSnippet(record.sourceText);
   const outputSnippet = createSnippet(record.outputText);
   const time = formatTime(record.createdAt);
-  const direction = STRINGS.list.directionLabel(sourceName, targetName);
+  const direction = STRINGS.list.direction(sourceName, targetName);
 
   return (
     <Touchable
-      label={[sourceSnippet, outputSnippet, direction, time].join(', ')}
+      label={[direction, time, sourceSnippet, outputSnippet].join(', ')}
       accessibilityHint={STRINGS.list.openHint}
       style={styles.summary}
       {...props}
     >
       <Row canWrap style={styles.details}>
-        <Badge text={STRINGS.list.direction(sourceName, targetName)} />
+        <Badge text={direction} />
         <AppText size="caption" color="onSurfaceVariant">
           {time}
         </AppText>

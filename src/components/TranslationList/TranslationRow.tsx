@@ -1,5 +1,4 @@
-import { useRecyclingState } from '@shopify/flash-list';
-import { memo, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { memo, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -35,17 +34,16 @@ export const TranslationRow = memo(function TranslationRow({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useRecyclingState(false, [record.id]);
+  // The list reuses this component for other records, which must not stay swiped.
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const isSwiped = swipedId === record.id;
 
-  // The list reuses this component for other records, which must not stay swiped. `reset` moves
-  // the row back at once; only `close` also ends the swipeable's interception of taps.
   useLayoutEffect(() => {
-    const methods = isSwiped ? swipeable.current : null;
-    return () => {
-      methods?.reset();
-      methods?.close();
-    };
-  }, [isSwiped]);
+    if (swipedId === null || isSwiped) return;
+    // `reset` moves the row back at once; only `close` also ends the interception of taps.
+    swipeable.current?.reset();
+    swipeable.current?.close();
+  }, [swipedId, isSwiped]);
 
   function renderRemoveAction(): ReactNode {
     return (
@@ -72,8 +70,8 @@ export const TranslationRow = memo(function TranslationRow({
       ref={swipeable}
       overshootFriction={8}
       renderRightActions={renderRemoveAction}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => setSwipedId(record.id)}
+      onSwipeableClose={() => setSwipedId(null)}
       childrenContainerStyle={styles.content}
     >
       <Card style={styles.card}>

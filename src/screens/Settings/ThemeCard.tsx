@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -51,7 +51,9 @@ export function ThemeCard(): ReactNode {
       <SectionHeading>{STRINGS.settings.theme}</SectionHeading>
       <Row canWrap role="radiogroup" aria-label={STRINGS.settings.theme} style={styles.options}>
         {THEME_SETTINGS.map((theme) => (
-          <ThemeOption key={theme} theme={theme} />
+          <View key={theme} style={styles.column}>
+            <ThemeOption theme={theme} />
+          </View>
         ))}
       </Row>
     </Card>
@@ -60,9 +62,8 @@ export function ThemeCard(): ReactNode {
 
 const styles = StyleSheet.create({
   options: { marginTop: 4, rowGap: SPACING.small },
+  column: { flexGrow: 1, minWidth: '31%' },
   option: {
-    flexGrow: 1,
-    minWidth: '31%',
     borderWidth: 1,
     borderRadius: 14,
     paddingHorizontal: SPACING.small,

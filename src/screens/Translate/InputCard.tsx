@@ -9,6 +9,7 @@ import { MAX_TEXT_LENGTH } from '@/constants/limits';
 import { STRINGS } from '@/constants/strings';
 import { SPACING } from '@/constants/theme';
 import { countCodePoints } from '@/domain/text';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useDraft, useIsOffline } from '@/hooks/useStores';
 
 import { InputField, type InputFieldHandle } from './InputField';
@@ -26,6 +27,7 @@ function CharacterCounter(): ReactNode {
 export function InputCard({ onMicrophonePress }: { onMicrophonePress: () => void }): ReactNode {
   const strings = STRINGS.translate;
   const isOffline = useIsOffline();
+  const isNarrow = useIsNarrowWindow();
   const hasInput = useDraft((state) => state.inputText !== '');
   const pasteClipboard = useDraft((state) => state.pasteClipboard);
   const copyInput = useDraft((state) => state.copyInput);
@@ -43,6 +45,7 @@ export function InputCard({ onMicrophonePress }: { onMicrophonePress: () => void
           />
           {hasInput && (
             <Button
+              isIconOnly={isNarrow}
               icon="copy-outline"
               label={strings.copy}
               aria-label={strings.copyInput}

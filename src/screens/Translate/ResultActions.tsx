@@ -6,6 +6,7 @@ import { Row } from '@/components/Row';
 import { STRINGS } from '@/constants/strings';
 import { SPACING } from '@/constants/theme';
 import type { TranslationResult } from '@/domain/translation';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useServices } from '@/hooks/useServices';
 import { copyText } from '@/services/clipboard';
@@ -19,12 +20,14 @@ interface Props {
 export function ResultActions({ result: { outputText, targetLang }, style }: Props): ReactNode {
   const strings = STRINGS.result;
   const { shareFailed } = STRINGS.notices;
+  const isNarrow = useIsNarrowWindow();
   const { sharing } = useServices();
   const { isSpeaking, togglePlayback } = usePlayback(outputText, targetLang);
 
   return (
     <Row canWrap style={[styles.actions, style]}>
       <Button
+        isIconOnly={isNarrow}
         variant="elevated"
         icon={isSpeaking ? 'stop' : 'volume-high'}
         label={isSpeaking ? STRINGS.common.stop : strings.listen}

@@ -11,12 +11,14 @@ import { useDraft, useIsOffline, useLanguagePair } from '@/hooks/useStores';
 
 import { ChipStrip } from './ChipStrip';
 
-/** The row above Translate: phrases to try, the other-script hint, or word suggestions. */
+/** The row above Translate: phrases to try, the other-language hint, or word suggestions. */
 function Shortcuts({ onTranslate }: { onTranslate: () => void }): ReactNode {
   const strings = STRINGS.translate;
   const { sourceLang, targetLang } = useLanguagePair();
   const hasInput = useDraft((state) => state.inputText !== '');
   const isInTargetScript = useDraft((state) => detectLanguage(state.inputText) === targetLang);
+  // The server also refuses the target language typed in Latin letters with this code.
+  const isLanguageRefused = useDraft((state) => state.errorCode === 'unsupported_language');
   const suggestions = useDraft((state) => state.suggestions);
   const applySuggestion = useDraft((state) => state.applySuggestion);
   const replaceInput = useDraft((state) => state.replaceInput);
@@ -42,7 +44,7 @@ function Shortcuts({ onTranslate }: { onTranslate: () => void }): ReactNode {
       />
     );
   }
-  if (isInTargetScript) {
+  if (isInTargetScript || isLanguageRefused) {
     return (
       <Button
         variant="tonal"

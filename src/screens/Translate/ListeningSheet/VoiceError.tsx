@@ -53,7 +53,7 @@ export function VoiceError({ errorCode, onRecordAgain }: Props): ReactNode {
       case 'audio_too_long':
       case 'payload_too_large':
         return {
-          icon: 'ear',
+          icon: errorCode === 'empty_transcript' ? 'ear' : 'alert-circle',
           mainAction: { label: STRINGS.listening.recordAgain, icon: 'mic', onPress: onRecordAgain },
         };
       default:
