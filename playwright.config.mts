@@ -23,7 +23,11 @@ export default defineConfig({
     trace: 'retain-on-failure',
     launchOptions: {
       executablePath: getChromiumPath(),
-      args: ['--use-fake-device-for-media-stream'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        // The fixtures record a request to another host, and this rule prevents its delivery.
+        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${PREVIEW_URL.hostname}`,
+      ],
     },
   },
   webServer: configurePreviewServer(PREVIEW_URL),

@@ -9,7 +9,7 @@ const ALLOWED_ORIGINS = [PREVIEW_URL.origin, API_URL.origin];
 interface Fixtures {
   /** The origin of each HTTP request and WebSocket that the app has attempted. */
   requestedOrigins: Set<string>;
-  /** A fresh install on the Translate screen. An uncaught exception in it fails the test. */
+  /** A fresh install. An uncaught exception or a request to another host fails the test. */
   app: AppPage;
   /** It has a fixed port, so only one test file may use it. */
   speechServer: SpeechServer;
@@ -20,10 +20,6 @@ export const test = base.extend<Fixtures>({
     const origins = new Set<string>();
     page.on('request', (request) => origins.add(new URL(request.url()).origin));
     page.on('websocket', (socket) => origins.add(new URL(socket.url()).origin));
-    await page.route(
-      (url) => !ALLOWED_ORIGINS.includes(url.origin),
-      (route) => route.abort(),
-    );
     await provideFixture(origins);
   },
 
