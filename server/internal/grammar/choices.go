@@ -123,6 +123,7 @@ func (parsed *sentence) chooseForUnit(index int, options []option, defaultIndex 
 var (
 	determinerLabel    = selection.NewFeature("determiner")
 	pluralReadingLabel = selection.NewFeature("plural reading")
+	firstPersonLabel   = selection.NewFeature("first person")
 	barePluralLabel    = selection.NewFeature("bare plural")
 )
 

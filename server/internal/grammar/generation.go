@@ -96,7 +96,9 @@ func generateVerbGroup(verb *unit, form morphology.Agreement) []string {
 		for _, current := range auxiliary.target.slots {
 			appendSlot(current, innerForm)
 		}
-		openVerb = auxiliary.target.auxiliary
+		if auxiliary.target.auxiliary != nil {
+			openVerb = auxiliary.target.auxiliary
+		}
 		if auxiliary.tags&separableTag != 0 {
 			negatorIndex = len(words)
 		}

@@ -78,6 +78,14 @@ func (grammar *Grammar) IsNegation(word string) bool {
 	return false
 }
 
+// HasWord reports whether the folded word is a form of a lexicon word, with or without a case
+// suffix, or starts a multi-word entry or postposition.
+func (grammar *Grammar) HasWord(word string, language indic.Language) bool {
+	rules := grammar.directions[language]
+	return rules.source.Readings.Child(word) != nil || rules.source.ComplexVerbs.Child(word) != nil ||
+		rules.postpositions.matches.Child(word) != nil || len(findStemReadings(rules.source, word)) > 0
+}
+
 // Fallback handles the words that the lexicon lacks.
 type Fallback interface {
 	// TranslateWord returns the best translation of one folded word, in standard spelling.

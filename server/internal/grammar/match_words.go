@@ -62,8 +62,12 @@ func (parsed *sentence) addWordMatch(start, end int, reading morphology.Reading,
 	match.formAgreement = reading.Agreement.Narrow(reading.FormAgreement)
 	isFusedCase := reading.Category != morphology.Base && reading.Category != morphology.ObliqueStem
 	switch {
-	case match.is(morphology.Verb), isFusedCase && suffix != "":
+	case match.is(morphology.Verb):
 		return
+	case isFusedCase && suffix != "":
+		// ખૂણેથી has a second suffix after the locative.
+		match.score = suffixSplitScore + rareWordScore
+		suffix = parsed.source.CaseMarkers.Inflect(reading.Category, reading.FormAgreement) + suffix[len(suffixMark):]
 	case match.hasTag(morphology.StandaloneTag) && (!parsed.isPunctuation(start-1) || !parsed.isPunctuation(end)):
 		return
 	case suffix != "":

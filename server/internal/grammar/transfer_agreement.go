@@ -39,7 +39,9 @@ func (parsed *sentence) transferDependents(current *clause) {
 		switch {
 		case dependent == current.verb:
 			dependent.targetForm = parsed.findVerbConcord(current)
-			dependent.dependentForm = parsed.findComplementConcord(current)
+			if dependent.Target.HasTag(morphology.AdjectiveTag) {
+				dependent.dependentForm = parsed.findComplementConcord(current)
+			}
 		case dependent.hasTag(morphology.AdverbialTag) && dependent.controller == nil && current.verb != nil:
 			dependent.targetForm = parsed.findComplementConcord(current)
 		case dependent.isNominal():
@@ -104,7 +106,8 @@ func (parsed *sentence) transferNoun(index int) {
 		}
 	case target.HasTag(morphology.MassTag), noun.hasTag(morphology.PluralTag) && !noun.isAnimate() && !noun.isQuantified:
 		formNumber, concordNumber = morphology.Singular, morphology.Singular
-	case concordNumber == morphology.Plural && parsed.decide(index, barePluralLabel, parsed.omitsPluralEnding(noun, formAgreement, grammaticalCase)):
+	case parsed.from == indic.Hindi && target.HasTag(morphology.InvariableTag),
+		concordNumber == morphology.Plural && parsed.decide(index, barePluralLabel, parsed.omitsPluralEnding(noun, formAgreement, grammaticalCase)):
 		formNumber = morphology.Singular
 	}
 
@@ -161,11 +164,17 @@ func (parsed *sentence) findVerbConcord(current *clause) morphology.Agreement {
 }
 
 // inferOmittedPerson returns the likeliest person of an omitted subject. One Hindi plural form
-// serves "we", "they" and the polite "you".
+// serves "we", "they" and the polite "you"; one Gujarati future serves "I" and "you".
 func (parsed *sentence) inferOmittedPerson(current *clause) morphology.Agreement {
 	verb := current.verb
 	isAfterImperative := current.offset > 0 && parsed.units[current.offset-1].hasConstruction(imperativeTag)
-	if verb.agreement.Requires(morphology.Plural) && (verb.hasConstruction(hortativeTag|futureTag) || isAfterImperative) {
+	if !verb.agreement.Allows(morphology.FirstPerson) || verb.agreement.Requires(morphology.FirstPerson) {
+		return morphology.AnyAgreement
+	}
+	isStatement := parsed.getWord(verb.end) != "?"
+	isFirstPerson := verb.hasConstruction(futureTag) && isStatement ||
+		verb.agreement.Requires(morphology.Plural) && (verb.hasConstruction(hortativeTag) || isAfterImperative)
+	if parsed.decide(current.offset+len(current.units)-1, firstPersonLabel, isFirstPerson) {
 		return morphology.FirstPerson
 	}
 	return morphology.AnyAgreement

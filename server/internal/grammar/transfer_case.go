@@ -8,9 +8,9 @@ import (
 	"mitthu/server/internal/morphology"
 )
 
-// The lemmas that reflexive transfer generates. The genitive of ख़ुद is अपना.
+// The lemmas that reflexive transfer generates. The genitive of खुद is अपना.
 const (
-	hindiReflexive         = "ख़ुद"
+	hindiReflexive         = "खुद"
 	gujaratiSecondSingular = "તું"
 	gujaratiSecondPlural   = "તમે"
 	gujaratiThirdSingular  = "તે"

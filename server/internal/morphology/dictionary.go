@@ -74,12 +74,16 @@ func (dictionary *Dictionary) buildLexeme(lemma string, partOfSpeech PartOfSpeec
 	if err := lexeme.parseTags(tags); err != nil {
 		return nil, err
 	}
+	lastSpace := strings.LastIndexByte(lemma, ' ')
+	if partOfSpeech != Verb && lexeme.HasTag(AdjectiveTag) && lastSpace >= 0 {
+		lexeme.Paradigm = dictionary.buildPhraseParadigm(lemma[:lastSpace], lemma[lastSpace+1:], lexeme)
+		return lexeme, nil
+	}
 	if partOfSpeech != Verb {
 		lexeme.Paradigm = dictionary.getParadigm(paradigmKey{lemma, partOfSpeech, lexeme.Agreement, lexeme.Tags & InvariableTag})
 		return lexeme, nil
 	}
 
-	lastSpace := strings.LastIndexByte(lemma, ' ')
 	lexeme.Paradigm = dictionary.getParadigm(paradigmKey{lemma[lastSpace+1:], Verb, AnyAgreement, 0})
 	if lexeme.Paradigm[0].Category == Base {
 		return nil, fmt.Errorf("verb %q does not end in an infinitive", lemma)
@@ -92,6 +96,23 @@ func (dictionary *Dictionary) buildLexeme(lemma string, partOfSpeech PartOfSpeec
 		lexeme.Complement = NewInvariableParadigm(lemma[:lastSpace])
 	}
 	return lexeme, nil
+}
+
+// buildPhraseParadigm inflects a lemma whose modifier agrees with its head: नया साल, नए साल.
+func (dictionary *Dictionary) buildPhraseParadigm(modifier, head string, lexeme *Lexeme) Paradigm {
+	if stem, isMasculine := strings.CutSuffix(modifier, "ો"); isMasculine {
+		modifier = stem + "ું" // The citation form of a Gujarati adjective is neuter.
+	}
+	modifierForms := dictionary.BuildParadigm(modifier, Adjective, AnyAgreement, 0)
+	var paradigm Paradigm
+	for _, headForm := range dictionary.BuildParadigm(head, lexeme.PartOfSpeech, lexeme.Agreement, lexeme.Tags) {
+		for _, modifierForm := range modifierForms.FilterCategory(Base) {
+			if agreement := lexeme.Agreement & headForm.Agreement & modifierForm.Agreement; agreement != 0 {
+				paradigm = append(paradigm, NewForm(modifierForm.Text+" "+headForm.Text, headForm.Category, agreement))
+			}
+		}
+	}
+	return paradigm
 }
 
 // getParadigm builds a paradigm once for all the rows that share it.

@@ -57,10 +57,10 @@ const (
 	StandaloneTag                    // Applies only as a whole clause.
 
 	PluralTag     // The lemma itself is a plural.
-	InvariableTag // Keeps an ending that normally inflects.
+	InvariableTag // Keeps an ending that normally inflects; a Gujarati noun also takes no plural ending.
 	MassTag       // Has no plural.
 	ErgativeTag   // A verb whose subject is ergative in the perfective.
-	AdjectiveTag  // A multi-word verb whose complement inflects like an adjective.
+	AdjectiveTag  // The part of a multi-word lemma before its last word inflects like an adjective.
 	DerivedTag    // Derived by rule, so any listed homograph is likelier.
 
 	// semanticTags hold for both sides of a lexicon row.
