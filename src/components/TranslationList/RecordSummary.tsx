@@ -14,7 +14,7 @@ import { Row } from '../Row';
 import { Touchable, type TouchableProps } from '../Touchable';
 
 /** More than a row shows, and little enough that a long record costs no extra text layout. */
-const SNIPPET_LENGTH = 160;
+const SNIPPET_LENGTH = 100;
 
 function createSnippet(text: string): string {
   return truncateText(text, SNIPPET_LENGTH).replace(/\s+/g, ' ');

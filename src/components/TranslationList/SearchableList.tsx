@@ -16,6 +16,9 @@ import { SectionHeading } from '../SectionHeading';
 import { SearchBox } from './SearchBox';
 import { type RowActions, TranslationRow } from './TranslationRow';
 
+/** About one row. A search keystroke can mount every drawn row, so few are drawn off screen. */
+const DRAW_DISTANCE = 120;
+
 export interface SearchableListProps extends RowActions {
   records: Translation[];
 }
@@ -59,6 +62,7 @@ export function SearchableList({ records, ...rowActions }: SearchableListProps):
         <FlashList
           ref={list}
           data={items}
+          drawDistance={DRAW_DISTANCE}
           renderItem={renderItem}
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.type}
