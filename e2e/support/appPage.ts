@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+const RECORDING_SECONDS = 3;
+
 export type TabName = 'Translate' | 'History' | 'Favorites' | 'Settings';
 
 /** The app's controls by role and label, and the steps that several tests share. */
@@ -70,12 +72,12 @@ export class AppPage {
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
-  /** Records at least `seconds` of Chromium's fake microphone, which beeps twice a second. */
-  async recordAudio(seconds = 3): Promise<void> {
+  /** Records Chromium's fake microphone, whose beeps pass the server's silence check. */
+  async recordAudio(): Promise<void> {
     await this.tapButton('Voice input');
     const getElapsedSeconds = async () =>
       Number(/^0:(\d\d)/.exec(await this.page.getByRole('timer').innerText())?.[1]);
-    await expect.poll(getElapsedSeconds).toBeGreaterThanOrEqual(seconds);
+    await expect.poll(getElapsedSeconds).toBeGreaterThanOrEqual(RECORDING_SECONDS);
     await this.tapButton('Stop');
   }
 }
