@@ -10,6 +10,8 @@ import (
 type option struct {
 	// label identifies the option itself, and class the group of options that behave alike.
 	label, class selection.Feature
+	// penalty is subtracted from the score of an option that the rules rank far below the default.
+	penalty float32
 	// end is the index of the first word after the option.
 	end int
 }
@@ -64,15 +66,16 @@ func (parsed *sentence) choose(start int, options []option, defaultIndex int) in
 		}
 		parsed.features = features
 
-		score := parsed.weights.Score(features)
+		prior := -candidate.penalty
 		if index == defaultIndex {
-			score += selection.DefaultBonus
+			prior = selection.DefaultBonus
 		}
+		score := prior + parsed.weights.Score(features)
 		if bestIndex < 0 || score > bestScore {
 			bestIndex, bestScore = index, score
 		}
 		if parsed.observe != nil {
-			decision.Options = append(decision.Options, selection.Option{Features: slices.Clone(features)})
+			decision.Options = append(decision.Options, selection.Option{Features: slices.Clone(features), Prior: prior})
 		}
 	}
 	if parsed.observe != nil {

@@ -111,9 +111,12 @@ func (current *clause) findMarkedSubject() *unit {
 				candidate.isParticipant() && candidate.postpositions == nil
 		})
 	case verb.hasMarkedSubject(verb.Source):
+		firstArgument := current.findFirst(func(candidate *unit) bool {
+			return !candidate.hasTag(morphology.TimeTag) && (candidate.isUnmarkedArgument() || candidate.getSourcePostposition().isCase(morphology.LocativeCase))
+		})
 		return current.findFirst(func(candidate *unit) bool {
 			isInstitution := candidate.is(morphology.Name) || candidate.is(morphology.Noun) && !candidate.hasTag(morphology.TimeTag|morphology.PlaceTag)
-			return isInstitution && candidate.getSourcePostposition().isCase(morphology.LocativeCase) ||
+			return isInstitution && (candidate == firstArgument || candidate.is(morphology.Name)) && candidate.getSourcePostposition().isCase(morphology.LocativeCase) ||
 				candidate.isParticipant() && candidate.postpositions == nil
 		})
 	}

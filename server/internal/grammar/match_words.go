@@ -86,12 +86,13 @@ func (parsed *sentence) addWordMatch(start, end int, reading morphology.Reading,
 		parsed.attachPostposition(&marked, suffix)
 	}
 	isPronounHomograph := match.is(morphology.Determiner) && parsed.findReading(start, morphology.Pronoun) != nil
-	if marked.postpositions != nil && !isPronounHomograph {
+	// Some postpositions are also adverbs: બેગ સાથે રાખો, રોજ સાથે જમો.
+	isBeforeAdverb := suffix == "" && parsed.findReading(end, morphology.Adverb) != nil
+	isAdverbPair := isBeforeAdverb && match.is(morphology.Adverb) && !match.hasTag(morphology.TimeTag)
+	if marked.postpositions != nil && !isPronounHomograph && !isAdverbPair {
 		parsed.addMatch(marked)
 	}
-	// Some postpositions are also adverbs: બેગ સાથે રાખો.
-	canStandAlone := marked.postpositions == nil || parsed.findReading(end, morphology.Adverb) != nil
-	if canStandAlone && suffix == "" && reading.Category != morphology.ObliqueStem {
+	if (marked.postpositions == nil || isBeforeAdverb) && suffix == "" && reading.Category != morphology.ObliqueStem {
 		parsed.addMatch(match)
 	}
 }

@@ -5,6 +5,9 @@ import (
 	"slices"
 )
 
+// maxMatchPenalty lets enough evidence overrule even a very unlikely score.
+const maxMatchPenalty = 2
+
 // segment divides the sentence into units, taking the best match at each position from left to right.
 func (parsed *sentence) segment() {
 	parsed.units = make([]unit, 0, len(parsed.words))
@@ -62,7 +65,8 @@ func (parsed *sentence) chooseMatch(bestIndex int) int {
 			isOutranked = isOutranked || other.isSameVerbGroup(match) && other.outranks(match)
 		}
 		if index == bestIndex || !isOutranked && !parsed.isFragment(match) {
-			options = append(options, option{label: match.Source.ID, class: match.getClass().Combine(parsed.id), end: match.end})
+			penalty := min(maxMatchPenalty, float32(parsed.matches[bestIndex].score-match.score)/wordScore)
+			options = append(options, option{label: match.Source.ID, class: match.getClass().Combine(parsed.id), penalty: penalty, end: match.end})
 			matchIndexes = append(matchIndexes, index)
 		}
 	}

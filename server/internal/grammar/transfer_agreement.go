@@ -74,12 +74,17 @@ func (parsed *sentence) transferNoun(index int) {
 	noun := &parsed.units[index]
 	target := noun.Target
 	agreement, formAgreement, grammaticalCase := noun.agreement, noun.formAgreement, morphology.Oblique
-	if noun.postpositions == nil {
-		agreement = agreement.Narrow(morphology.Direct)
-		formAgreement = formAgreement.Narrow(agreement.Project(morphology.Case))
-	}
-	if noun.targetPostposition == nil && !(noun.isConjoined && noun.controller != nil && noun.controller.postpositions != nil) {
+	sharesPostposition := noun.isConjoined && noun.controller != nil && noun.controller.postpositions != nil
+	if noun.targetPostposition == nil && !sharesPostposition {
 		grammaticalCase = morphology.Direct
+	}
+	if noun.postpositions == nil {
+		sourceCase := morphology.Direct
+		if noun.targetPostposition.isCase(morphology.LocativeCase) {
+			sourceCase = morphology.Oblique
+		}
+		agreement = agreement.Narrow(sourceCase)
+		formAgreement = formAgreement.Narrow(agreement.Project(morphology.Case))
 	}
 
 	gender, concordNumber := target.Agreement.Resolve(morphology.Gender), agreement.Resolve(morphology.Number)
@@ -140,7 +145,7 @@ func (parsed *sentence) findVerbConcord(current *clause) morphology.Agreement {
 	agreesWithObject := verb.hasMarkedSubject(verb.Target)
 	switch {
 	case subject != nil && !agreesWithObject:
-		return parsed.getSubjectConcord(subject)
+		return getSubjectConcord(subject, verb)
 	case verb.hasConstruction(imperativeTag):
 		return parsed.mapImperative(verb.agreement)
 	case !agreesWithObject && !verb.agreement.Allows(morphology.ThirdPerson):
@@ -195,14 +200,14 @@ func (parsed *sentence) findComplementConcord(current *clause) morphology.Agreem
 	return parsed.findVerbConcord(current)
 }
 
-// getSubjectConcord makes conjoined people plural. Conjoined things agree with the nearest one.
-func (parsed *sentence) getSubjectConcord(subject *unit) morphology.Agreement {
+// getSubjectConcord makes a conjoined subject plural. Things may instead agree with the nearest one.
+func getSubjectConcord(subject, verb *unit) morphology.Agreement {
 	concord := ignoreCase(subject.targetConcord) & morphology.Direct
 	second := subject.controller
 	if !subject.isConjoined || second == nil {
 		return concord
 	}
-	if !subject.isAnimate() && !second.isAnimate() {
+	if !subject.isAnimate() && !second.isAnimate() && (verb.agreement.Allows(morphology.Singular) || second.targetConcord.Requires(morphology.Plural)) {
 		return ignoreCase(second.targetConcord) & morphology.Direct
 	}
 	gender := morphology.Masculine

@@ -55,10 +55,13 @@ type Decision struct {
 	DefaultIndex int
 }
 
-// Option is one choice of a Decision. Reward measures the translation that the choice leads to.
+// Option is one choice of a Decision.
 type Option struct {
 	Features []Feature
-	Reward   float32
+	// Prior is the score that the grammar's rules give the option.
+	Prior float32
+	// Reward measures the translation that the option leads to.
+	Reward float32
 }
 
 // Encode returns the weights as a model file.

@@ -18,9 +18,9 @@ import (
 
 const (
 	selectionEpochCount   = 5
-	selectionLearningRate = 0.05
+	selectionLearningRate = 0.07
 	// minSelectionWeight removes the features that few examples support.
-	minSelectionWeight = 0.03
+	minSelectionWeight = 0.05
 )
 
 // TrainSelection learns from the everyday sentence pairs when to overrule the grammar's default
@@ -111,11 +111,7 @@ func computeSelectionGradients(decision selection.Decision, weights selection.We
 	masses := make([]float64, len(decision.Options))
 	var totalMass, bestMass float64
 	for index, option := range decision.Options {
-		score := weights.Score(option.Features)
-		if index == decision.DefaultIndex {
-			score += selection.DefaultBonus
-		}
-		masses[index] = math.Exp(float64(score))
+		masses[index] = math.Exp(float64(option.Prior + weights.Score(option.Features)))
 		totalMass += masses[index]
 		if option.Reward == bestReward {
 			bestMass += masses[index]

@@ -12,7 +12,7 @@ import (
 // trainAgainstDefault returns the learned advantage of an option that beats the default exampleCount times.
 func trainAgainstDefault(exampleCount int) float32 {
 	decision := selection.Decision{Options: []selection.Option{
-		{Features: []selection.Feature{1, 2}},
+		{Features: []selection.Feature{1, 2}, Prior: selection.DefaultBonus},
 		{Features: []selection.Feature{3, 4}, Reward: 1},
 	}}
 	weights := fitSelectionWeights(slices.Repeat([]selection.Decision{decision}, exampleCount))
