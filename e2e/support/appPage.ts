@@ -1,7 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-const RECORDING_SECONDS = 3;
-
 export type TabName = 'Translate' | 'History' | 'Favorites' | 'Settings';
 
 /** The app's controls by role and label, and the steps that several tests share. */
@@ -73,11 +71,11 @@ export class AppPage {
   }
 
   /** Records Chromium's fake microphone, whose beeps pass the server's silence check. */
-  async recordAudio(): Promise<void> {
+  async recordAudio(minSeconds = 3): Promise<void> {
     await this.tapButton('Voice input');
     const getElapsedSeconds = async () =>
       Number(/^0:(\d\d)/.exec(await this.page.getByRole('timer').innerText())?.[1]);
-    await expect.poll(getElapsedSeconds).toBeGreaterThanOrEqual(RECORDING_SECONDS);
+    await expect.poll(getElapsedSeconds).toBeGreaterThanOrEqual(minSeconds);
     await this.tapButton('Stop');
   }
 }
