@@ -19,6 +19,28 @@ func (lattice *lattice) addGrammarCandidates() {
 	for _, proposal := range lattice.analysis.Candidates {
 		lattice.addGrammarCandidate(proposal)
 	}
+	lattice.markSplitVerbs()
+	for index := range lattice.candidates {
+		characterCount := lattice.candidates[index].features[characterCountFeature]
+		lattice.addFeature(index, confidentLengthFeature, characterCount*lattice.analysis.Confidence)
+	}
+}
+
+// markSplitVerbs flags the options that end inside a verb group. A group that is translated in
+// pieces tends to lose or repeat its auxiliary.
+func (lattice *lattice) markSplitVerbs() {
+	offsets := lattice.sentence.morphOffsets
+	isInsideVerb := make([]bool, len(lattice.sentence.ids)+1)
+	for _, proposal := range lattice.analysis.Candidates {
+		for boundary := offsets[proposal.Start] + 1; boundary < offsets[proposal.End]; boundary++ {
+			isInsideVerb[boundary] = proposal.Kind == grammar.VerbCandidate
+		}
+	}
+	for index, option := range lattice.options {
+		if isInsideVerb[option.End] {
+			lattice.addFeature(index, splitVerbFeature, 1)
+		}
+	}
 }
 
 // addGrammarCandidate gives proposal a bonus on top of the statistics of the options that

@@ -11,7 +11,7 @@ import (
 const (
 	// A morph whose translations all have at least this phrasetable.InverseCount is also respelled.
 	rareInverseCount = 0.45
-	spellingCount    = 20
+	spellingCount    = 8
 )
 
 // addStatisticalCandidates adds phrase pairs and cognates. Every morph gets a candidate of its own,

@@ -11,12 +11,14 @@ const (
 	wordCountFeature
 	suffixCountFeature
 	characterCountFeature
-	unknownTargetFeature
-	cognateFeature
-	cognateProbabilityFeature
-	unattestedFeature
-	unattestedLengthFeature
-	confidenceFeature
+	unknownTargetFeature      // Target words outside the vocabulary
+	cognateFeature            // Respelled source words
+	cognateProbabilityFeature // cognate.Spelling.LogProbability
+	unattestedFeature         // Grammar candidates that no statistical options produce
+	unattestedLengthFeature   // Target morphs of those candidates
+	splitVerbFeature          // Statistical options that end inside a verb group
+	confidenceFeature         // Source words under preferred candidates, times the grammar's confidence
+	confidentLengthFeature    // Target characters, times the grammar's confidence
 	firstGrammarFeature
 	featureCount = firstGrammarFeature + 2*int(grammar.CandidateKindCount)
 )
@@ -53,6 +55,8 @@ func listFeatureNames() [featureCount]string {
 		cognateProbabilityFeature:           "cognate_probability",
 		unattestedFeature:                   "grammar_unattested",
 		unattestedLengthFeature:             "grammar_unattested_length",
+		splitVerbFeature:                    "grammar_split_verb",
+		confidentLengthFeature:              "grammar_confident_length",
 		confidenceFeature:                   "grammar_confidence",
 	}
 	for kind := range grammar.CandidateKindCount {

@@ -100,6 +100,11 @@ func (lattice *lattice) appendOption(start, end int, targetIDs []vocabulary.ID, 
 	lattice.candidates = append(lattice.candidates, *added)
 }
 
+func (lattice *lattice) addFeature(optionIndex, feature int, value float32) {
+	lattice.candidates[optionIndex].features[feature] += value
+	lattice.options[optionIndex].Score += lattice.weights[feature] * value
+}
+
 // countCharacters relies on all Devanagari and Gujarati characters having the same encoded size.
 func countCharacters(word string) float32 {
 	return float32(len(word) / utf8.RuneLen('क'))

@@ -40,14 +40,10 @@ func renderSegments(sentence *sourceSentence, segments []grammar.Segment, to ind
 	return sentence.spaces[0] + renderer.text.String() + sentence.spaces[len(sentence.words)]
 }
 
-// listPassThroughIndexes omits the tokens that a glossary term replaces.
 func listPassThroughIndexes(sentence *sourceSentence) []int {
 	var indexes []int
-	matches := sentence.glossaryMatches
-	for index := 0; index < len(sentence.words); index++ {
-		if len(matches) > 0 && matches[0].Start == index {
-			index, matches = matches[0].End-1, matches[1:]
-		} else if sentence.isPassThrough(index) {
+	for index := range sentence.words {
+		if sentence.isPassThrough(index) {
 			indexes = append(indexes, index)
 		}
 	}
@@ -89,7 +85,7 @@ func (renderer *renderer) writePassThrough(wordIndex int, suffix string) {
 
 func (renderer *renderer) convertToken(wordIndex int) string {
 	switch token := renderer.sentence.words[wordIndex]; token.Kind {
-	case indic.Number:
+	case indic.Number, indic.Punctuation:
 		return indic.Transliterate(token.Text, renderer.to)
 	case indic.FullStop:
 		return fullStops[renderer.to]
@@ -98,11 +94,12 @@ func (renderer *renderer) convertToken(wordIndex int) string {
 	}
 }
 
-// renderUntranslated returns a sentence that has nothing to translate, with only its digits converted.
+// renderUntranslated returns a sentence that has nothing to translate, with only its digits
+// and danda converted.
 func renderUntranslated(tokens []indic.Token, to indic.Language) string {
 	var text strings.Builder
 	for _, token := range tokens {
-		if token.Kind == indic.Number {
+		if token.Kind == indic.Number || token.Kind == indic.FullStop {
 			token.Text = indic.Transliterate(token.Text, to)
 		}
 		text.WriteString(token.Text)

@@ -21,6 +21,7 @@ type sourceSentence struct {
 	// The morphs of words[i] are morphs[morphOffsets[i]:morphOffsets[i+1]].
 	morphOffsets    []int
 	glossaryMatches []glossary.Match
+	isGlossaryTerm  []bool // By word.
 }
 
 func (direction *direction) encodeSentence(tokens []indic.Token, terms *glossary.Index) *sourceSentence {
@@ -36,7 +37,11 @@ func (direction *direction) encodeSentence(tokens []indic.Token, terms *glossary
 	}
 	sentence.morphs = direction.source.Vocabulary.EncodeTokens(tokens)
 	sentence.glossaryMatches = terms.FindMatches(sentence.foldedWords, direction.from)
+	sentence.isGlossaryTerm = make([]bool, len(sentence.words))
 	for _, match := range sentence.glossaryMatches {
+		for index := match.Start; index < match.End; index++ {
+			sentence.isGlossaryTerm[index] = true
+		}
 		if match.Suffix != "" {
 			sentence.forceSuffix(match.End-1, match.Suffix)
 		}
@@ -65,7 +70,7 @@ func compareWordIndex(morph vocabulary.Morph, wordIndex int) int {
 }
 
 func (sentence *sourceSentence) isPassThrough(wordIndex int) bool {
-	return vocabulary.IsPlaceholder(sentence.ids[sentence.morphOffsets[wordIndex]])
+	return vocabulary.IsPlaceholder(sentence.ids[sentence.morphOffsets[wordIndex]]) && !sentence.isGlossaryTerm[wordIndex]
 }
 
 // cleanWhitespace removes invisible characters and replaces no-break spaces.

@@ -90,6 +90,9 @@ func (direction *direction) translateSentence(tokens []indic.Token, terms *gloss
 	if !hasSourceWord && len(sentence.glossaryMatches) == 0 {
 		return []Hypothesis{{Text: renderUntranslated(tokens, to)}}
 	}
+	if text, isRepaired := direction.repairSpelling(sentence); isRepaired {
+		sentence = direction.encodeSentence(indic.Tokenize(text), terms)
+	}
 
 	lattice := direction.buildLattice(sentence)
 	defer lattice.release()

@@ -14,8 +14,8 @@ import (
 
 const (
 	maxWordLength = 30 // In code points.
-	beamWidth     = 8
-	beamThreshold = 7
+	beamWidth     = 5
+	beamThreshold = 5.5
 )
 
 // Spelling is a target-language spelling of a source word.
@@ -71,7 +71,8 @@ func (model *Model) ListSpellings(word string, maxCount int) []Spelling {
 }
 
 func (model *Model) listOptions(characters []rune) []decoder.Option {
-	options := make([]decoder.Option, 0, beamWidth*len(characters))
+	const typicalGraphoneCount = 16 // Per character.
+	options := make([]decoder.Option, 0, typicalGraphoneCount*len(characters))
 	for position, character := range characters {
 		ids := model.idsBySource[character]
 		for index := range ids {

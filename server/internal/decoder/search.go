@@ -133,7 +133,6 @@ func (search *search) extendBeam(option *Option, optionIndex int32) {
 func (search *search) closeBeam() {
 	pending := slices.DeleteFunc(search.pending, func(candidate hypothesis) bool { return candidate.score < search.minScore })
 	slices.SortFunc(pending, func(first, second hypothesis) int { return cmp.Compare(second.score, first.score) })
-	beamStart := len(search.beams)
 	worst := make([]int32, 0, 16) // The last hypothesis in each state's list of alternatives.
 	for _, candidate := range pending {
 		index := int32(len(search.hypotheses))
@@ -141,7 +140,7 @@ func (search *search) closeBeam() {
 		switch {
 		case slot >= 0:
 			search.hypotheses[worst[slot]].alternative, worst[slot] = index, index
-		case len(search.beams)-beamStart < search.BeamWidth:
+		case len(worst) < search.BeamWidth:
 			search.beams, worst = append(search.beams, index), append(worst, index)
 		default:
 			continue

@@ -12,6 +12,8 @@ var abbreviations = strings.Fields(`
 	डॉ डा डो प्रो श्री श्रीमती सौ कु पं स्व मि रु रू नं ता किमी मिमी सेमी कि मी ग्रा ई इ पू सं वि प्रा लि उदा दा
 	ए बी सी डी एफ एच जे के एल एम एन पी क्यू आर एस टी यू यु वी डब्ल्यू एक्स वाई वाय जेड`)
 
+var latinAbbreviations = strings.Fields("dr mr mrs ms prof st no rs pvt ltd vs")
+
 // SplitSentences groups tokens into sentences that concatenate to tokens. A sentence ends at a
 // line break, or at a full stop, question mark or exclamation mark; it includes the closing
 // punctuation and whitespace that follow.
@@ -64,7 +66,7 @@ func isAbbreviationPeriod(tokens []Token, index int) bool {
 	letterCount := utf8.RuneCountInString(previous.Text)
 	switch previous.Kind {
 	case LatinWord:
-		return letterCount == 1 || next.Kind == LatinWord
+		return letterCount == 1 || next.Kind == LatinWord || slices.Contains(latinAbbreviations, strings.ToLower(previous.Text))
 	case HindiWord, GujaratiWord:
 		followsPeriod := index >= 2 && tokens[index-2] == Token{Punctuation, "."}
 		return followsPeriod && letterCount <= 2 ||

@@ -55,6 +55,7 @@ func TestSplitSentences(t *testing.T) {
 		"line break":           {"दूध\n", "चावल\n\n", "चीनी"},
 		"closing quote":        {"“कौन है?!” ", "मैं हूँ।"},
 		"title":                {"डॉ. शाह घर पर हैं. ", "आप आइए।"},
+		"Latin title":          {"આ Dr. Shah છે."},
 		"initials":             {"બી. આર. આંબેડકર આવ્યા."},
 		"dotted abbreviation":  {"ઈ.સ. 1960માં બન્યું."},
 		"decimal point":        {"ભાવ 2.5 છે. ", "See you."},

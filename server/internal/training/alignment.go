@@ -2,6 +2,7 @@ package training
 
 import (
 	"math"
+	"slices"
 	"sync"
 
 	"mitthu/server/internal/vocabulary"
@@ -154,9 +155,9 @@ func (aligner *aligner) computePosteriors(sentenceIndex int) (forward, backward 
 
 // reestimateCounts runs one iteration of expectation-maximization.
 func (aligner *aligner) reestimateCounts() {
-	linkCounts := append([]float32(nil), aligner.priorCounts...)
-	sourceNullCounts := append([]float64(nil), aligner.source.counts...)
-	targetNullCounts := append([]float64(nil), aligner.target.counts...)
+	linkCounts := slices.Clone(aligner.priorCounts)
+	sourceNullCounts := slices.Clone(aligner.source.counts)
+	targetNullCounts := slices.Clone(aligner.target.counts)
 	for index, sentence := range aligner.sentences {
 		forward, backward := aligner.computePosteriors(index)
 		for source, sourceID := range sentence.source {

@@ -12,7 +12,9 @@ import (
 )
 
 const (
-	minCognateSimilarity    = 0.55
+	minCognateSimilarity = 0.65
+	// minCognateShare is the share of its links that a source word must have with its cognate.
+	minCognateShare         = 0.3
 	minGraphoneCount        = 12
 	cognateOrder            = 5
 	cognatePruningThreshold = 0.2
@@ -22,18 +24,11 @@ const (
 func trainCognateModel(text *bitext) *cognate.Model {
 	var words [][]string
 	counts := map[string]int{}
-	isSeen := map[[2]vocabulary.ID]bool{}
-	for _, sentence := range text.sentences {
-		for _, link := range sentence.links {
-			source, target := sentence.source[link.source], sentence.target[link.target]
-			if pair := [2]vocabulary.ID{source, target}; !isSeen[pair] && text.computeSimilarity(source, target) >= minCognateSimilarity {
-				isSeen[pair] = true
-				graphones := listGraphones(text, source, target)
-				words = append(words, graphones)
-				for _, graphone := range graphones {
-					counts[graphone]++
-				}
-			}
+	for _, pair := range listCognatePairs(text) {
+		graphones := listGraphones(text, pair[0], pair[1])
+		words = append(words, graphones)
+		for _, graphone := range graphones {
+			counts[graphone]++
 		}
 	}
 
@@ -55,6 +50,27 @@ func trainCognateModel(text *bitext) *cognate.Model {
 		estimator.AddSentence(sequence, 1)
 	}
 	return cognate.New(graphones, estimator.Estimate(cognatePruningThreshold))
+}
+
+// listCognatePairs returns the distinct pairs of similar words that are a usual translation of each other.
+func listCognatePairs(text *bitext) [][2]vocabulary.ID {
+	var pairs [][2]vocabulary.ID
+	pairCounts, sourceCounts := map[[2]vocabulary.ID]float32{}, map[vocabulary.ID]float32{}
+	for _, sentence := range text.sentences {
+		sourceProjections, targetProjections := sentence.projectLinks()
+		for _, link := range sentence.links {
+			pair := [2]vocabulary.ID{sentence.source[link.source], sentence.target[link.target]}
+			sourceCounts[pair[0]]++
+			if sourceProjections[link.source].getLength() == 1 && targetProjections[link.target].getLength() == 1 {
+				if pairCounts[pair]++; pairCounts[pair] == 1 {
+					pairs = append(pairs, pair)
+				}
+			}
+		}
+	}
+	return slices.DeleteFunc(pairs, func(pair [2]vocabulary.ID) bool {
+		return pairCounts[pair] < minCognateShare*sourceCounts[pair[0]] || text.computeSimilarity(pair[0], pair[1]) < minCognateSimilarity
+	})
 }
 
 func listGraphones(text *bitext, sourceID, targetID vocabulary.ID) []string {

@@ -18,12 +18,16 @@ type span struct {
 
 var emptySpan = span{start: math.MaxInt}
 
-func (first span) isEmpty() bool {
-	return first.start >= first.end
+func (positions span) isEmpty() bool {
+	return positions.start >= positions.end
 }
 
-func (first span) unite(second span) span {
-	return span{min(first.start, second.start), max(first.end, second.end)}
+func (positions span) getLength() int {
+	return positions.end - positions.start
+}
+
+func (positions span) unite(other span) span {
+	return span{min(positions.start, other.start), max(positions.end, other.end)}
 }
 
 // projectLinks returns, for each position of each side, the span of the other side that it is linked to.

@@ -19,7 +19,8 @@ const (
 
 // optimizeWeights takes gradient steps with Adam.
 func optimizeWeights(weights *builtin.Vector, sets [][]*hypothesisPool) {
-	const meanDecay, epsilon = 0.7, 1e-6
+	// The large epsilon slows the features that too few sentences have.
+	const meanDecay, epsilon = 0.7, 0.01
 	var means, squareSums builtin.Vector
 	for step := range stepCount {
 		var gradient builtin.Vector

@@ -17,8 +17,6 @@ const (
 	maxTranslationCount    = 10
 	// minRelativeRank drops the translations that rank this far below the best one.
 	minRelativeRank = -9.0
-	// maxSingletonLength limits, in morphs, the source phrases that occur only once.
-	maxSingletonLength = 2
 )
 
 // phraseCounts holds the weighted counts of all phrase pairs of a bitext.
@@ -124,7 +122,8 @@ func (scorer *phraseScorer) listBestPairs(sourceNode trie.Node) []phrasetable.Pa
 	source := scorer.sources.GetSequence(sourceNode)
 	var pairs []phrasetable.Pair
 	for _, count := range scorer.pairs[sourceNode] {
-		if len(source) <= maxSingletonLength || count.occurrenceCount > 1 || count.weight >= everydayRule.translationWeight {
+		// One occurrence of a longer phrase suffices only in the everyday pairs.
+		if len(source) == 1 || count.occurrenceCount > 1 || count.weight >= everydayRule.translationWeight {
 			pair := phrasetable.Pair{Source: source, Target: scorer.targets.GetSequence(count.target)}
 			scorer.scorePair(&pair, count, &scorer.sourceTotals[sourceNode])
 			pairs = append(pairs, pair)

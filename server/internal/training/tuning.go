@@ -13,7 +13,7 @@ const (
 	hypothesisCount = 60
 	// chrF++ rewards long output, so a length ratio above maxOutputRatio costs lengthPenalty
 	// times the square of the excess.
-	maxOutputRatio = 1.0
+	maxOutputRatio = 1.003
 	lengthPenalty  = 3000
 )
 

@@ -110,7 +110,11 @@ func countWords(data *Corpus, language indic.Language) map[string]wordStatistics
 	return statistics
 }
 
-var hindiMarkRemover = strings.NewReplacer("\u093C", "", "\u0901", "\u0902")
+var (
+	hindiMarkRemover = strings.NewReplacer("\u093C", "", "\u0901", "\u0902")
+	// Current Hindi print omits the nukta of these three letters.
+	optionalNuktaRemover = strings.NewReplacer("क\u093C", "क", "ख\u093C", "ख", "ग\u093C", "ग")
+)
 
 // cleanSpelling folds word unless a Hindi nukta or chandrabindu is all that folding would change.
 func cleanSpelling(word string) string {
@@ -118,5 +122,5 @@ func cleanSpelling(word string) string {
 	if folded := indic.FoldWord(word); folded != hindiMarkRemover.Replace(word) {
 		return folded
 	}
-	return word
+	return optionalNuktaRemover.Replace(word)
 }
