@@ -88,7 +88,8 @@ export function captureState(
 ) {
   test(name, async ({ page, theme, safeArea, fontScale }, { project }) => {
     await reachState(new Preview(page, { theme, safeArea, fontScale }));
-    await test.expect(page.getByText(expectedText).last()).toBeVisible();
+    const matches = page.getByText(expectedText).or(page.getByLabel(expectedText));
+    await test.expect(matches.last()).toBeVisible();
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path: `${PROJECT_DIRECTORY}/screenshots/${project.name}/${name}.png` });
   });

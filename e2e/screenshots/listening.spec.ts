@@ -65,7 +65,8 @@ captureState('listening-too-short', 'That was too short', async (preview) => {
     };
   });
   await launchWithMicrophone(preview);
-  await preview.recordAudio(0);
+  await preview.tapButton('Voice input');
+  await preview.tapButton('Stop');
 });
 
 captureState('listening-microphone-busy', "Couldn't use the microphone", async (preview) => {
