@@ -17,7 +17,9 @@ const maxDerivationLength = 8
 func (lattice *lattice) addGrammarCandidates() {
 	lattice.analysis = lattice.grammar.Analyze(lattice.sentence.foldedWords, lattice.from, &latticeFallback{lattice: lattice})
 	for _, proposal := range lattice.analysis.Candidates {
-		lattice.addGrammarCandidate(proposal)
+		if !lattice.sentence.isAttachedEnding(proposal.Start) {
+			lattice.addGrammarCandidate(proposal)
+		}
 	}
 	lattice.markSplitVerbs()
 	for index := range lattice.candidates {

@@ -56,7 +56,11 @@ func (lattice *lattice) addCognates(start, end int, word string) {
 		spellings = []cognate.Spelling{{Text: indic.Transliterate(word, lattice.from.Other())}}
 	}
 	for rank, spelling := range spellings {
-		respelled := candidate{features: Vector{cognateFeature: 1, cognateProbabilityFeature: spelling.LogProbability}}
+		respelled := candidate{features: Vector{
+			cognateFeature:            1,
+			unsplitCognateFeature:     float32(end - start - 1),
+			cognateProbabilityFeature: spelling.LogProbability,
+		}}
 		id := lattice.target.Vocabulary.FindID(spelling.Text)
 		if id == ngram.Unknown {
 			respelled.words = []string{spelling.Text}

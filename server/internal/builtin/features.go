@@ -13,6 +13,7 @@ const (
 	characterCountFeature
 	unknownTargetFeature      // Target words outside the vocabulary
 	cognateFeature            // Respelled source words
+	unsplitCognateFeature     // Respelled words whose ending looks like a case suffix
 	cognateProbabilityFeature // cognate.Spelling.LogProbability
 	unattestedFeature         // Grammar candidates that no statistical options produce
 	unattestedLengthFeature   // Target morphs of those candidates
@@ -52,6 +53,7 @@ func listFeatureNames() [featureCount]string {
 		characterCountFeature:               "character_count",
 		unknownTargetFeature:                "unknown_target",
 		cognateFeature:                      "cognate",
+		unsplitCognateFeature:               "cognate_unsplit",
 		cognateProbabilityFeature:           "cognate_probability",
 		unattestedFeature:                   "grammar_unattested",
 		unattestedLengthFeature:             "grammar_unattested_length",

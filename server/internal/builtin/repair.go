@@ -31,7 +31,7 @@ var otherVowelLengths = map[rune]rune{
 }
 
 // detachedSuffixes maps each word that may be a case suffix typed after a space to that suffix.
-var detachedSuffixes = map[string]string{"ના": "ના", "ને": "ને", "એ": "એ", "મા": "માં", "નુ": "નું"}
+var detachedSuffixes = map[string]string{"ના": "ના", "ને": "ને", "મા": "માં", "નુ": "નું"}
 
 // repair replaces the words in [start, end) by text.
 type repair struct {
@@ -82,10 +82,10 @@ func (direction *direction) listRepairs(sentence *sourceSentence, index int) []r
 		return nil
 	}
 	if suffix, isSuffix := detachedSuffixes[word]; isSuffix {
-		if index == 0 || vocabulary.IsPunctuation(sentence.ids[sentence.morphOffsets[index-1]]) || direction.mayNegate(sentence.foldedWords[index:]) {
+		if index == 0 || !canTakeSuffix(sentence.ids[sentence.morphOffsets[index]-1]) || direction.mayNegate(sentence.foldedWords[index:]) {
 			return nil
 		}
-		return []repair{{index - 1, index + 1, indic.JoinSuffix(sentence.words[index-1].Text, suffix), minJoinGain}}
+		return []repair{{index - 1, index + 1, sentence.words[index-1].Text + suffix, minJoinGain}}
 	}
 	if direction.grammar.HasWord(word, direction.from) {
 		return nil
@@ -104,6 +104,10 @@ func (direction *direction) listRepairs(sentence *sourceSentence, index int) []r
 		repairs = append(repairs, repair{index, index + 1, host + " " + emphaticParticle, minVariantGain})
 	}
 	return repairs
+}
+
+func canTakeSuffix(id vocabulary.ID) bool {
+	return !vocabulary.IsPunctuation(id) && !vocabulary.IsSuffix(id)
 }
 
 // mayNegate reports whether words[0] is a negator, unless a known word other than a verb follows it.

@@ -73,6 +73,15 @@ func (sentence *sourceSentence) isPassThrough(wordIndex int) bool {
 	return vocabulary.IsPlaceholder(sentence.ids[sentence.morphOffsets[wordIndex]]) && !sentence.isGlossaryTerm[wordIndex]
 }
 
+// isAttachedEnding reports whether a word is the ending of a pass-through token, as in 10મા or
+// Googleએ, and so not the independent word with the same spelling.
+func (sentence *sourceSentence) isAttachedEnding(wordIndex int) bool {
+	if wordIndex == 0 || sentence.spaces[wordIndex] != "" {
+		return false
+	}
+	return sentence.words[wordIndex-1].Kind == indic.Number || vocabulary.IsSuffix(sentence.ids[sentence.morphOffsets[wordIndex]])
+}
+
 // cleanWhitespace removes invisible characters and replaces no-break spaces.
 func cleanWhitespace(whitespace string) string {
 	return strings.ReplaceAll(indic.FoldWord(whitespace), "\u00A0", " ")

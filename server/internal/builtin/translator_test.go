@@ -57,6 +57,8 @@ func TestOutputHasProperty(t *testing.T) {
 		"target-script word passes through":    {"मुझे આજે बाज़ार जाना है", `GU આજે GU`},
 		"suffix attaches to a number":          {"वह 2020 में आया।", `GU 2020માં GU\.`},
 		"suffix detaches from a number":        {"તે 2020માં આવ્યો.", `HI 2020 में HI।`},
+		"suffix of a Latin word is no pronoun": {"Googleએ નવો ફોન બનાવ્યો", `Google ने HI`},
+		"mother is not a detached locative":    {"રમેશની મા બીમાર છે", `HI माँ HI`},
 		"unknown name is respelled":            {"ज़ोरावरसिंह", `[ઝજ]ોરાવરસિંહ`},
 		"output has standard spelling":         {"પાંચ છોકરીઓ", "पाँच लड\u093Cकियाँ"},
 	} {

@@ -1,5 +1,7 @@
 package training
 
+import "slices"
+
 // The transition model of the hidden Markov alignment. It is fixed, because both languages have
 // nearly the same word order.
 const (
@@ -40,8 +42,8 @@ func computeLinkPosteriors(emissions [][]float64, nullEmissions []float64) {
 	emitted[stateCount-1] = 1 / jumped[stateCount-1]
 	applyJumps(backward, emitted, -1)
 	emitted[stateCount-1] = 0
-	for observation := len(emissions) - 1; observation >= 0; observation-- {
-		row, scale := emissions[observation], 1/scales[observation]
+	for observation, row := range slices.Backward(emissions) {
+		scale := 1 / scales[observation]
 		for position, emission := range row {
 			emitted[position+1] = backward[position+1] * emission
 			row[position] = linked[observation][position+1] * backward[position+1] * scale
