@@ -133,6 +133,7 @@ const (
 	destinationScore       = -10
 	inheritedSubjectScore  = -15
 	measureScore           = -20
+	disagreeingNounScore   = -30
 	impossibleSubjectScore = -100
 )
 
@@ -161,8 +162,10 @@ func (current *clause) scoreSubject(index int) int {
 		return participantScore
 	case !candidate.isAnimate() && candidate.isNoun() && current.isNonfiniteArgument(index):
 		return impossibleSubjectScore
-	case verb.hasConstruction(imperativeTag), !candidate.isConjoined && !verb.agreement.Allows(candidate.agreement&morphology.Direct):
+	case verb.hasConstruction(imperativeTag):
 		return impossibleSubjectScore
+	case !candidate.isConjoined && !verb.agreement.Allows(candidate.agreement&morphology.Direct):
+		return scoreDisagreeingSubject(candidate, verb)
 	case candidate.hasTag(morphology.TimeTag | morphology.UnitTag):
 		return measureScore
 	}
@@ -182,6 +185,18 @@ func (current *clause) scoreSubject(index int) int {
 		score += compoundModifierScore
 	}
 	return score
+}
+
+// scoreDisagreeingSubject allows for nouns whose gender varies among writers (હિન્દી આવડતું નથી), if
+// candidate cannot be the object, destination or measure of verb.
+func scoreDisagreeingSubject(candidate, verb *unit) int {
+	const complementTags = morphology.ErgativeTag | morphology.MotionTag
+	takesComplement := verb.Source.HasTag(complementTags) || verb.Target.HasTag(complementTags) || verb.Source.HasGender()
+	if takesComplement || !verb.agreement.Allows(morphology.ThirdPerson) || !candidate.is(morphology.Noun) ||
+		candidate.hasTag(morphology.TimeTag|morphology.UnitTag|morphology.PlaceTag) {
+		return impossibleSubjectScore
+	}
+	return disagreeingNounScore
 }
 
 // isNonfiniteArgument reports whether the noun at index belongs to a nonfinite verb that follows it.

@@ -25,6 +25,14 @@ func (parsed *sentence) generateSentence() []string {
 
 // generateWords returns the target words of a unit.
 func (parsed *sentence) generateWords(current *unit) []string {
+	words := parsed.inflectUnit(current)
+	if current.questionParticle != nil {
+		return slices.Insert(words, 0, current.questionParticle.Lemma)
+	}
+	return words
+}
+
+func (parsed *sentence) inflectUnit(current *unit) []string {
 	form := cmp.Or(current.targetForm, parsed.mapAgreement(current.agreement))
 	if current.tense != nil {
 		return generateVerbGroup(current, form)

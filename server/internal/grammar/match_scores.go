@@ -1,6 +1,9 @@
 package grammar
 
 import (
+	"slices"
+	"strings"
+
 	"mitthu/server/internal/indic"
 	"mitthu/server/internal/morphology"
 )
@@ -153,6 +156,8 @@ func (parsed *sentence) scoreWord(match *unit) int {
 		if isAttributive || match.postpositions == nil && isPredicative {
 			score += preferenceScore
 		}
+	case morphology.Numeral:
+		score += parsed.scoreNumeral(match)
 	case morphology.Adverb:
 		if match.postpositions != nil {
 			score -= preferenceScore
@@ -166,6 +171,21 @@ func (parsed *sentence) scoreWord(match *unit) int {
 		}
 	}
 	return score
+}
+
+func (parsed *sentence) scoreNumeral(match *unit) int {
+	previous := parsed.getLastUnit()
+	isInSequence := parsed.findReading(match.end, morphology.Numeral) != nil || previous != nil && previous.is(morphology.Numeral)
+	isUnhyphenatedRange := strings.Contains(match.Source.Lemma, hyphen) && !slices.Contains(parsed.words[match.start:match.end], hyphen)
+	switch {
+	case isInSequence && isUnhyphenatedRange:
+		// एक दो तीन
+		return unlikelyScore
+	case !isInSequence && previous != nil && previous.isModifier() && !parsed.isNounPhraseStart(match.end, match.agreement):
+		// ઘણી બસો છે
+		return -preferenceScore
+	}
+	return 0
 }
 
 // lacksConjunct reports whether previous and the word at next cannot be the two sides of "and".

@@ -62,13 +62,13 @@ func (parsed *sentence) addWordMatch(start, end int, reading morphology.Reading,
 	match.formAgreement = reading.Agreement.Narrow(reading.FormAgreement)
 	isFusedCase := reading.Category != morphology.Base && reading.Category != morphology.ObliqueStem
 	switch {
-	case match.is(morphology.Verb):
+	case match.is(morphology.Verb), match.hasTag(morphology.QuestionTag):
 		return
 	case isFusedCase && suffix != "":
 		// ખૂણેથી has a second suffix after the locative.
 		match.score = suffixSplitScore + rareWordScore
 		suffix = parsed.source.CaseMarkers.Inflect(reading.Category, reading.FormAgreement) + suffix[len(suffixMark):]
-	case match.hasTag(morphology.StandaloneTag) && (!parsed.isPunctuation(start-1) || !parsed.isPunctuation(end)):
+	case match.hasTag(morphology.StandaloneTag) && !parsed.isDelimited(&match):
 		return
 	case suffix != "":
 		match.score = suffixSplitScore
@@ -82,8 +82,15 @@ func (parsed *sentence) addWordMatch(start, end int, reading morphology.Reading,
 	}
 
 	marked := match
-	if !match.is(morphology.Conjunction) && !match.is(morphology.Particle) && !match.is(morphology.Phrase) && !match.hasTag(morphology.AdverbialTag) {
+	if !match.is(morphology.Conjunction) && !match.is(morphology.Particle) && !match.is(morphology.Phrase) {
 		parsed.attachPostposition(&marked, suffix)
+	}
+	if match.hasTag(morphology.AdverbialTag) {
+		// Before a genitive, अगले महीने is a determiner and a noun.
+		if suffix == "" && (!marked.isGenitive() || end == start+1) {
+			parsed.addMatch(match)
+		}
+		return
 	}
 	isPronounHomograph := match.is(morphology.Determiner) && parsed.findReading(start, morphology.Pronoun) != nil
 	// Some postpositions are also adverbs: બેગ સાથે રાખો, રોજ સાથે જમો.

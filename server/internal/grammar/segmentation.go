@@ -3,6 +3,8 @@ package grammar
 import (
 	"cmp"
 	"slices"
+
+	"mitthu/server/internal/morphology"
 )
 
 // maxMatchPenalty lets enough evidence overrule even a very unlikely score.
@@ -20,7 +22,27 @@ func (parsed *sentence) segment() {
 			parsed.matchUnknownToken(start)
 		}
 		parsed.units = append(parsed.units, parsed.selectBestMatch())
+		parsed.frontQuestionParticle()
 	}
+}
+
+// frontQuestionParticle extends the last unit, if it is a finite verb, over a sentence-final question
+// particle. The particle's translation precedes the first unit after the previous punctuation.
+func (parsed *sentence) frontQuestionParticle() {
+	verb := parsed.getLastUnit()
+	particle := parsed.findReading(verb.end, morphology.Particle)
+	if !verb.isFiniteVerb() || particle == nil || !particle.HasTag(morphology.QuestionTag) {
+		return
+	}
+	if next := parsed.getWord(verb.end + 1); next != "?" && next != "" {
+		return
+	}
+	first := len(parsed.units) - 1
+	for first > 0 && (!parsed.units[first-1].is(punctuation) || parsed.words[parsed.units[first-1].start] == hyphen) {
+		first--
+	}
+	verb.end++
+	parsed.units[first].questionParticle = particle.Senses[0].Target
 }
 
 func (parsed *sentence) selectBestMatch() unit {
@@ -53,8 +75,8 @@ func (parsed *sentence) selectBestMatch() unit {
 // chooseMatch lets the selection model choose among the matches. Of the verb groups that differ only
 // in their translation, it sees the best one; selectSenses chooses among those later.
 func (parsed *sentence) chooseMatch(bestIndex int) int {
-	if len(parsed.matches) == 1 {
-		return 0
+	if best := &parsed.matches[bestIndex]; len(parsed.matches) == 1 || best.is(morphology.Phrase) && parsed.isDelimited(best) {
+		return bestIndex
 	}
 	options, matchIndexes := parsed.options[:0], make([]int, 0, len(parsed.matches))
 	for index := range parsed.matches {
@@ -64,7 +86,7 @@ func (parsed *sentence) chooseMatch(bestIndex int) int {
 			other := &parsed.matches[otherIndex]
 			isOutranked = isOutranked || other.isSameVerbGroup(match) && other.outranks(match)
 		}
-		if index == bestIndex || !isOutranked && !parsed.isFragment(match) {
+		if index == bestIndex || !isOutranked && !parsed.isFragment(match) && !parsed.isLexicalized(match) {
 			penalty := min(maxMatchPenalty, float32(parsed.matches[bestIndex].score-match.score)/wordScore)
 			options = append(options, option{label: match.Source.ID, class: match.getClass().Combine(parsed.id), penalty: penalty, end: match.end})
 			matchIndexes = append(matchIndexes, index)
@@ -85,6 +107,18 @@ func (parsed *sentence) isFragment(match *unit) bool {
 		other := &parsed.matches[index]
 		isSameVerb := match.tense != nil && other.headword == match.headword && len(other.auxiliaries) == len(match.auxiliaries)
 		if other.end > match.end && (needsMoreWords || isSameVerb) {
+			return true
+		}
+	}
+	return false
+}
+
+// isLexicalized reports whether the lexicon lists match, a verb with an auxiliary, as one multi-word
+// verb: જતું રહેવું.
+func (parsed *sentence) isLexicalized(match *unit) bool {
+	for index := range parsed.matches {
+		other := &parsed.matches[index]
+		if other.end == match.end && other.Source.Complement != nil && match.Source.Complement == nil && len(other.auxiliaries) < len(match.auxiliaries) {
 			return true
 		}
 	}

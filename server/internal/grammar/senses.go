@@ -10,6 +10,9 @@ import (
 // maxCueDistance is the largest distance, in units, at which a context cue counts.
 const maxCueDistance = 8
 
+// vetoedProximity marks an option that a negated cue excludes.
+const vetoedProximity = -1
+
 // selectSenses chooses each unit's construction and lexicon sense. By default, the nearest context cue decides.
 func (parsed *sentence) selectSenses() {
 	for index := range parsed.units {
@@ -56,7 +59,11 @@ func (parsed *sentence) selectConstruction(index int) {
 		if alternative.tense == nil || !alternative.isSameVerbGroup(current) && !alternative.hasConstruction(passiveTag) {
 			continue
 		}
-		if defaultIndex == 0 && parsed.measureCueProximity(index, alternative.getContext()) > 0 {
+		proximity := parsed.measureCueProximity(index, alternative.getContext())
+		if proximity == vetoedProximity {
+			continue
+		}
+		if defaultIndex == 0 && proximity > 0 {
 			defaultIndex = len(options)
 		}
 		options = append(options, option{label: alternative.getID(), end: current.end})
@@ -70,7 +77,7 @@ func (parsed *sentence) selectConstruction(index int) {
 
 // measureCueProximity returns 0 if no cue occurs in the clause of the unit at index, and otherwise a
 // number that is larger for a nearer cue. "<cue" and ">cue" match only the previous and the next
-// unit, "=cue" matches the unit itself, and "!cue" cancels all the others.
+// unit, "=cue" matches the unit itself, and a match of "!cue" gives vetoedProximity.
 func (parsed *sentence) measureCueProximity(index int, cues []string) int {
 	if len(cues) == 0 {
 		return 0
@@ -88,7 +95,7 @@ func (parsed *sentence) measureCueProximity(index int, cues []string) int {
 				continue
 			}
 			if isVeto {
-				return 0
+				return vetoedProximity
 			}
 			proximity = max(proximity, 1, maxCueDistance+bonus-max(other-index, index-other))
 		}

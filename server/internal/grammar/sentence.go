@@ -102,6 +102,11 @@ func (parsed *sentence) isPunctuation(index int) bool {
 	return len(parsed.getReadings(index)) == 0 && !unicode.IsLetter(first) && !unicode.IsDigit(first) && !unicode.IsMark(first)
 }
 
+// isDelimited reports whether match has punctuation or a sentence boundary on both sides.
+func (parsed *sentence) isDelimited(match *unit) bool {
+	return parsed.isPunctuation(match.start-1) && parsed.isPunctuation(match.end)
+}
+
 func (parsed *sentence) isSourceWord(index int) bool {
 	first, _ := utf8.DecodeRuneInString(parsed.getWord(index))
 	language, isLetter := indic.DetectLetter(first)

@@ -48,6 +48,7 @@ func TestVerbAgreement(t *testing.T) {
 		{"the noun of a multi-word verb can be its subject", "बारिश हो रही है", "વરસાદ પડી રહ્યો છે"},
 		{"a future question with no subject addresses the listener", "चाय लेंगे?", "ચા લેશો?"},
 		{"a future statement with no subject is in the first person", "अब निकलेंगे", "હવે નીકળીશું"},
+		{"a subject can have a variant gender", "મને હિન્દી આવડતું નથી", "मुझे हिंदी नहीं आती"},
 	})
 }
 
@@ -78,6 +79,9 @@ func TestAmbiguousWords(t *testing.T) {
 		{"a numeral can be an imperative", "दो केले दो", "બે કેળાં આપો"},
 		{"a particle can be a conjunction", "હું પણ ગયો પણ દુકાન બંધ હતી", "मैं भी गया लेकिन दुकान बंद थी"},
 		{"a conjunction can be an adverb", "मुझे और चाहिए", "મારે વધુ જોઈએ છે"},
+		{"a numeral can be a plural noun", "ઘણી બસો છે", "बहुत बसें हैं"},
+		{"a count is not a range", "एक दो तीन चार", "એક બે ત્રણ ચાર"},
+		{"an adverb before a genitive is a noun phrase", "अगले महीने की फ़ीस", "આવતા મહિનાની ફી"},
 	})
 }
 
@@ -88,5 +92,13 @@ func TestNegation(t *testing.T) {
 		{"inside a multi-word verb", "मैंने इंतज़ार नहीं किया", "મેં રાહ ન જોઈ"},
 		{"after a particle", "તે આવતો જ નથી", "वह आता ही नहीं"},
 		{"a question tag does not negate", "बैठिए ना", "બેસો ને"},
+	})
+}
+
+func TestQuestionParticles(t *testing.T) {
+	checkTranslations(t, []translationCase{
+		{"a final Hindi particle moves to the front", "आप आएँगे क्या?", "શું તમે આવશો?"},
+		{"a final Gujarati particle moves to the front", "તમે આવશો ખરા?", "क्या आप आएँगे?"},
+		{"the particle follows a vocative", "भाई, दूध है क्या?", "ભાઈ, શું દૂધ છે?"},
 	})
 }

@@ -35,6 +35,8 @@ type unit struct {
 	targetPostposition        *postposition
 	// dependentForm is the form of an agreeing postposition or of a verb's adjective complement.
 	dependentForm morphology.Agreement
+	// questionParticle is generated before the unit's own words.
+	questionParticle *morphology.Lexeme
 }
 
 // verbGroup describes a main verb with its auxiliaries.

@@ -54,6 +54,7 @@ const (
 	DitransitiveTag                  // A verb whose dative argument is a recipient, never its direct object.
 	HeadTag                          // A noun that is usually the last part of a compound: नंबर, कार्ड.
 	AdverbialTag                     // An adverb that contains a case ending, and so takes no postposition.
+	QuestionTag                      // A particle that follows the verb of a yes-or-no question.
 	StandaloneTag                    // Applies only as a whole clause.
 
 	PluralTag     // The lemma itself is a plural.
@@ -74,7 +75,7 @@ var tagsByName = map[string]Tags{
 	"plural": PluralTag, "invariable": InvariableTag, "mass": MassTag, "ergative": ErgativeTag,
 	"adjective": AdjectiveTag, "preverbal": PreverbalTag, "emphatic": EmphaticTag,
 	"ditransitive": DitransitiveTag, "head": HeadTag, "personal": PersonalTag, "epicene": EpiceneTag,
-	"relative": RelativeTag, "derived": DerivedTag, "adverbial": AdverbialTag,
+	"relative": RelativeTag, "derived": DerivedTag, "adverbial": AdverbialTag, "question": QuestionTag,
 }
 
 // FindTag returns the tag with the given name in the tables, or zero.
