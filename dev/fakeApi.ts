@@ -27,7 +27,7 @@ const ALTERNATIVES = new Map([
 const SUFFIXES = ['ને', 'થી', 'માં', 'નું', 'ની'];
 
 export interface FakeBehavior {
-  /** Milliseconds before the reply. Infinity makes the call time out. */
+  /** Milliseconds before the response. Infinity makes the call time out. */
   delayMs?: number;
   /** Refuses the call with this code. */
   errorCode?: ServerErrorCode;
@@ -36,7 +36,7 @@ export interface FakeBehavior {
 }
 
 export interface FakeApi extends TranslateApi {
-  /** Applies to all later calls. An empty object restores immediate, successful replies. */
+  /** Applies to all later calls. An empty object restores immediate, successful responses. */
   setBehavior(behavior: FakeBehavior): void;
 }
 
@@ -44,11 +44,11 @@ export interface FakeApi extends TranslateApi {
 export function createFakeApi(): FakeApi {
   let behavior: FakeBehavior = {};
 
-  async function sendReply<Reply>(reply: Reply, signal: AbortSignal): Promise<Reply> {
+  async function sendResponse<Body>(body: Body, signal: AbortSignal): Promise<Body> {
     const { delayMs, errorCode } = behavior;
     if (delayMs) await waitForDelay(delayMs, signal);
     if (errorCode) throw new RequestError(errorCode);
-    return reply;
+    return body;
   }
 
   return {
@@ -58,16 +58,16 @@ export function createFakeApi(): FakeApi {
 
     translateText({ text, from, to }, signal) {
       const sentence = SENTENCES.find((candidate) => candidate[from] === text);
-      return sendReply(sentence?.[to] ?? transliterateText(text, to), signal);
+      return sendResponse(sentence?.[to] ?? transliterateText(text, to), signal);
     },
 
     listAlternatives({ word, max }, signal) {
       const alternatives = ALTERNATIVES.get(word) ?? SUFFIXES.map((suffix) => word + suffix);
-      return sendReply(alternatives.slice(0, max), signal);
+      return sendResponse(alternatives.slice(0, max), signal);
     },
 
     transcribeAudio({ lang }, signal) {
-      return sendReply(behavior.transcript ?? SPOKEN_SENTENCE[lang], signal);
+      return sendResponse(behavior.transcript ?? SPOKEN_SENTENCE[lang], signal);
     },
   };
 }

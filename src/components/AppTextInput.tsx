@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import type { TextSize } from '@/constants/theme';
@@ -6,7 +6,10 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { getFontStyles } from './AppText';
 
+export type TextInputHandle = ComponentRef<typeof TextInput>;
+
 interface Props extends TextInputProps {
+  ref?: Ref<TextInputHandle>;
   value: string;
   size: TextSize;
   'aria-label': string;

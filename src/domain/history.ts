@@ -47,18 +47,19 @@ export function addHistoryItem(
   return evictOldestRecords([added, ...records]);
 }
 
-/** Stars or un-stars a record. Un-starring returns a hidden record to History. */
+/** A null `favoritedAt` un-stars `record`, which returns a hidden record to History. */
+function setFavoritedAt(record: Translation, favoritedAt: number | null): Translation {
+  return { ...record, isFavorite: favoritedAt !== null, favoritedAt, isHiddenFromHistory: false };
+}
+
 export function toggleFavoriteItem(records: Translation[], id: string, now: number): Translation[] {
-  return records.map((record) => {
-    if (record.id !== id) return record;
-    const isFavorite = !record.isFavorite;
-    return {
-      ...record,
-      isFavorite,
-      favoritedAt: isFavorite ? now : null,
-      isHiddenFromHistory: false,
-    };
-  });
+  return records.map((record) =>
+    record.id === id ? setFavoritedAt(record, record.isFavorite ? null : now) : record,
+  );
+}
+
+export function removeFavoriteItem(records: Translation[], id: string): Translation[] {
+  return records.map((record) => (record.id === id ? setFavoritedAt(record, null) : record));
 }
 
 function hideOrDelete(record: Translation): Translation[] {

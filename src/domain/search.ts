@@ -2,15 +2,19 @@ import type { Translation } from './translation';
 import { transliterateText } from './transliteration';
 
 const NUKTA_OR_FORMAT_CHARACTER = /\u093C|\u0ABC|\p{Cf}/gu;
-const CHANDRABINDU = '\u0901';
-const ANUSVARA = '\u0902';
+/** Any whitespace except a single space, which needs no replacement. */
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
+const CHANDRABINDU = { hi: '\u0901', gu: '\u0A81' };
+const ANUSVARA = { hi: '\u0902', gu: '\u0A82' };
 
-/** Removes the differences that search ignores: nukta, joiners, nasal sign, space kind and case. */
+/** Removes the differences that search ignores: nukta, joiners, nasal sign, whitespace and case. */
 function normalizeForSearch(text: string): string {
   return text
     .normalize('NFKD')
     .replace(NUKTA_OR_FORMAT_CHARACTER, '')
-    .replaceAll(CHANDRABINDU, ANUSVARA)
+    .replace(IRREGULAR_WHITESPACE, ' ')
+    .replaceAll(CHANDRABINDU.hi, ANUSVARA.hi)
+    .replaceAll(CHANDRABINDU.gu, ANUSVARA.gu)
     .toLowerCase();
 }
 
@@ -26,7 +30,7 @@ export function buildSearchIndex(records: Translation[]): SearchEntry[] {
   return records.map((record) => {
     const entry = entryCache.get(record) ?? {
       record,
-      normalizedText: normalizeForSearch(`${record.sourceText}\n${record.outputText}`),
+      normalizedText: [record.sourceText, record.outputText].map(normalizeForSearch).join('\n'),
     };
     entryCache.set(record, entry);
     return entry;

@@ -16,12 +16,12 @@ interface LastWord {
 
 /** Returns the last word of `text` once a space follows it, or null. */
 export function findLastWord(text: string): LastWord | null {
-  const window = text.slice(-SEARCH_WINDOW_LENGTH);
-  const match = COMPLETED_LAST_WORD.exec(window);
+  const searchWindow = text.slice(-SEARCH_WINDOW_LENGTH);
+  const match = COMPLETED_LAST_WORD.exec(searchWindow);
   const word = match?.[1];
   if (!word || word.length > MAX_WORD_LENGTH) return null;
-  if (IDENTIFIER_PREFIX.test(window.slice(0, match.index))) return null;
-  return { word, index: text.length - window.length + match.index };
+  if (IDENTIFIER_PREFIX.test(searchWindow.slice(0, match.index))) return null;
+  return { word, index: text.length - searchWindow.length + match.index };
 }
 
 /** Replaces the last word of `text`, and keeps the punctuation and spaces around it. */

@@ -19,10 +19,10 @@ export function isBlank(text: string): boolean {
 
 const SENTENCE_ENDS = ['।', '. ', '?', '!', '\n'];
 
-function findChunkLength(window: string): number {
-  const sentenceEndIndex = Math.max(...SENTENCE_ENDS.map((end) => window.lastIndexOf(end)));
-  const boundaryIndex = sentenceEndIndex >= 0 ? sentenceEndIndex : window.lastIndexOf(' ');
-  return boundaryIndex >= 0 ? boundaryIndex + 1 : window.length;
+function findChunkLength(searchWindow: string): number {
+  const sentenceEndIndex = Math.max(...SENTENCE_ENDS.map((end) => searchWindow.lastIndexOf(end)));
+  const boundaryIndex = sentenceEndIndex >= 0 ? sentenceEndIndex : searchWindow.lastIndexOf(' ');
+  return boundaryIndex >= 0 ? boundaryIndex + 1 : searchWindow.length;
 }
 
 /**

@@ -6,7 +6,7 @@ import { RECORDING_OPTIONS } from '@/services/recorder';
 
 import { useDraft, useVoiceInput } from './useStores';
 
-/** Owns the native recorder, and ends voice input when the system interrupts it. */
+/** Owns the native recorder, and ends voice input when the app moves to the background. */
 export function useRecorder(): AudioRecorder {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const isRecording = useDraft((state) => state.status === 'recording');
@@ -14,17 +14,12 @@ export function useRecorder(): AudioRecorder {
 
   useEffect(() => {
     if (!isRecording) return undefined;
-    const subscriptions = [
-      // Left alone, the recorder pauses in the background and resumes unasked in the foreground.
-      AppState.addEventListener('change', (appState) => {
-        if (appState === 'background') void endVoiceInput();
-      }),
-      recorder.addListener('recordingStatusUpdate', ({ hasError }) => {
-        if (hasError) void endVoiceInput('recording_failed');
-      }),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [isRecording, recorder, endVoiceInput]);
+    // By default, the recorder pauses in the background and resumes in the foreground.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') void endVoiceInput();
+    });
+    return () => subscription.remove();
+  }, [isRecording, endVoiceInput]);
 
   return recorder;
 }

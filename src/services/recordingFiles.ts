@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 export interface RecordingFiles {
   /** Returns the recording in a form that `fetch` accepts as a multipart part. */
   readFile(uri: string): Promise<Blob>;
-  /** The recorder never deletes its own files. */
+  /** Deletes all recordings, which the recorder itself never does. */
   deleteFiles(): void;
 }
 

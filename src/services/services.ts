@@ -11,7 +11,7 @@ export interface PlatformServices {
   system: SystemControls;
 }
 
-/** What an entry point passes to `<App>`. */
+/** The dependencies that an entry point passes to `<App>`. */
 export interface Services extends PlatformServices {
   api: TranslateApi;
 }

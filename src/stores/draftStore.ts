@@ -54,6 +54,8 @@ export interface DraftState extends Draft {
   loadRecord: (record: Translation) => void;
   translateInput: () => Promise<void>;
   toggleResultFavorite: () => Promise<void>;
+  /** Aborts the request in flight and the playback, and keeps the input and the result. */
+  abortOperations: () => void;
   /** Enters a stage of voice input; null returns to the status from before voice input. */
   setVoiceStatus: (status: VoiceStatus | null) => void;
 }
@@ -76,6 +78,12 @@ const NO_OUTPUT = {
   result: null,
   currentId: null,
 } satisfies Partial<Draft>;
+
+/** Returns the status of a draft that has no operation in progress. */
+function getSettledStatus({ result, errorCode }: Draft): Draft['status'] {
+  if (result) return 'done';
+  return errorCode ? 'error' : 'idle';
+}
 
 export function createDraftStore({
   api,
@@ -231,12 +239,15 @@ export function createDraftStore({
         if (id) await history.getState().toggleFavorite(id);
       },
 
+      abortOperations() {
+        request.abort();
+        speech.getState().stopSpeech();
+        set({ status: getSettledStatus(get()) });
+      },
+
       setVoiceStatus(status) {
         request.abort();
-        const { result, errorCode } = get();
-        if (status) set({ status });
-        else if (result) set({ status: 'done' });
-        else set({ status: errorCode ? 'error' : 'idle' });
+        set({ status: status ?? getSettledStatus(get()) });
       },
     };
   });

@@ -6,6 +6,7 @@ import {
   addHistoryItem,
   clearHistoryItems,
   findNewestDuplicate,
+  removeFavoriteItem,
   removeHistoryItem,
   restoreHistoryItem,
   toggleFavoriteItem,
@@ -25,6 +26,7 @@ export interface HistoryState {
   /** Returns the id of the record that holds `result`, or null if it was not stored. */
   saveResult: (result: TranslationResult) => Promise<string | null>;
   toggleFavorite: (id: string) => Promise<boolean>;
+  removeFromFavorites: (id: string) => Promise<boolean>;
   removeFromHistory: (id: string) => Promise<boolean>;
   restoreRecord: (snapshot: Translation) => Promise<boolean>;
   clearHistory: () => Promise<boolean>;
@@ -79,6 +81,7 @@ export function createHistoryStore(): HistoryStore {
 
       toggleFavorite: (id) =>
         changeRecords((records) => toggleFavoriteItem(records, id, Date.now())),
+      removeFromFavorites: (id) => changeRecords((records) => removeFavoriteItem(records, id)),
       removeFromHistory: (id) => changeRecords((records) => removeHistoryItem(records, id)),
       restoreRecord: (snapshot) =>
         changeRecords((records) => restoreHistoryItem(records, snapshot)),

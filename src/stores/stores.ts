@@ -22,6 +22,6 @@ export function createStores({ api, recordingFiles, synthesizer }: Services): St
   const settings = createSettingsStore();
   const speech = createSpeechStore(synthesizer, settings);
   const draft = createDraftStore({ api, history, network, settings, speech });
-  const voiceInput = createVoiceInputStore({ api, recordingFiles, draft, settings, speech });
+  const voiceInput = createVoiceInputStore({ api, recordingFiles, draft, settings });
   return { draft, history, network, settings, speech, voiceInput };
 }

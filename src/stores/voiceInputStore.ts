@@ -12,7 +12,6 @@ import { runWithTimeout } from '@/services/timeout';
 import type { DraftStore } from './draftStore';
 import { LatestOperation } from './latestOperation';
 import { selectLanguagePair, type SettingsStore } from './settingsStore';
-import type { SpeechStore } from './speechStore';
 import { TaskQueue } from './taskQueue';
 
 export type VoiceErrorCode =
@@ -41,7 +40,6 @@ interface Dependencies {
   recordingFiles: RecordingFiles;
   draft: DraftStore;
   settings: SettingsStore;
-  speech: SpeechStore;
 }
 
 interface Recording {
@@ -54,7 +52,6 @@ export function createVoiceInputStore({
   recordingFiles,
   draft,
   settings,
-  speech,
 }: Dependencies): VoiceInputStore {
   return createStore<VoiceInputState>((set, get) => {
     // The native recorder throws if its calls overlap, as they would after a double tap.
@@ -62,6 +59,7 @@ export function createVoiceInputStore({
     const upload = new LatestOperation();
     let activeRecorder: AudioRecorder | null = null;
     let limitTimer: ReturnType<typeof setTimeout> | undefined;
+    let errorSubscription: { remove: () => void } | undefined;
     let recording: Recording | null = null;
 
     function showStage(status: 'recording' | 'transcribing'): void {
@@ -84,6 +82,8 @@ export function createVoiceInputStore({
       if (!recorder) return null;
       activeRecorder = null;
       clearTimeout(limitTimer);
+      // Android also reports an error when it stops a recording that has no samples yet.
+      errorSubscription?.remove();
       const durationMs = await stopRecorder(recorder);
       if (!recorder.uri) throw new Error('The stopped recorder has no uri');
       return { uri: recorder.uri, durationMs };
@@ -117,10 +117,14 @@ export function createVoiceInputStore({
             showOutcome('permission_denied');
             return;
           }
-          speech.getState().stopSpeech();
+          // Auto-speak of a late response would switch the audio mode away from recording.
+          draft.getState().abortOperations();
           deleteRecording();
           // A recorder that fails to start must be stopped too, or it cannot be prepared again.
           activeRecorder = recorder;
+          errorSubscription = recorder.addListener('recordingStatusUpdate', ({ hasError }) => {
+            if (hasError) void get().endVoiceInput('recording_failed');
+          });
           await startRecorder(recorder);
           limitTimer = setTimeout(() => void get().finishRecording(), MAX_RECORDING_MS);
           showStage('recording');

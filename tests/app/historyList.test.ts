@@ -1,9 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Translation } from '@/domain/translation';
 import { readRecords } from '@/services/storage';
 
 import {
+  createDeferredResponse,
   getButton,
   getInput,
   launchApp,
@@ -158,10 +160,26 @@ describe('deleting from History', () => {
 });
 
 describe('Favorites', () => {
-  test('only starred records are listed, without Clear all', async () => {
+  test('only starred records are listed', async () => {
     await launchOnTab('Favorites', [createRecord({ isFavorite: true }), ...createRecords(2)]);
     expect(readRowSources()).toEqual(['दूध']);
+  });
+
+  test('the screen has no Clear all', async () => {
+    await launchOnTab('Favorites', [createRecord({ isFavorite: true })]);
     expect(screen.queryByText('Clear all')).toBeNull();
+  });
+
+  test('a second tap while the removal is being stored does not star the record again', async () => {
+    await launchOnTab('Favorites', [createRecord({ isFavorite: true })]);
+    const write = createDeferredResponse<void>();
+    jest.mocked(AsyncStorage.multiSet).mockReturnValueOnce(write.promise);
+    await pressButton('Remove from favorites');
+    await pressButton('Remove from favorites');
+
+    await write.resolve();
+
+    expect(queryRows()).toHaveLength(0);
   });
 
   test.each([false, true])(

@@ -63,10 +63,16 @@ describe('validation', () => {
 });
 
 describe('clipboard', () => {
+  async function selectInputRange(start: number, end: number) {
+    await fireEvent(getInput(), 'selectionChange', { nativeEvent: { selection: { start, end } } });
+  }
+
   test('Paste appends to an input without focus', async () => {
     device.clipboardText = 'चावल';
     await launchApp();
     await setInput('दूध ');
+    await selectInputRange(0, 0);
+    device.isInputFocused = false;
     await pressButton('Paste');
     expect(getInput()).toHaveDisplayValue('दूध चावल');
   });
@@ -75,10 +81,7 @@ describe('clipboard', () => {
     device.clipboardText = 'दो';
     await launchApp();
     await setInput('एक चाय');
-    await fireEvent(getInput(), 'focus');
-    await fireEvent(getInput(), 'selectionChange', {
-      nativeEvent: { selection: { start: 0, end: 2 } },
-    });
+    await selectInputRange(0, 2);
     await pressButton('Paste');
     expect(getInput()).toHaveDisplayValue('दो चाय');
   });

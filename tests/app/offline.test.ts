@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { AccessibilityInfo, Share } from 'react-native';
 
 import {
   getButton,
@@ -16,6 +16,19 @@ import { device } from '../support/device';
 import { netInfo } from '../support/nativeModules';
 import { createRecord } from '../support/records';
 
+async function openFavoriteOffline() {
+  device.isConnected = false;
+  await launchApp({ records: [createRecord({ isFavorite: true })] });
+  await openTab('Favorites');
+  await pressButton(/दूध/);
+}
+
+test('a lost connection is announced to screen readers', async () => {
+  await launchApp();
+  await setConnectivity(false);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('No connection');
+});
+
 test('the microphone is disabled offline', async () => {
   device.isConnected = false;
   await launchApp();
@@ -30,16 +43,15 @@ test('transliteration works offline, without a request', async () => {
   expect(api.listAlternatives).not.toHaveBeenCalled();
 });
 
-test('a favorite can be opened, copied and shared offline', async () => {
-  device.isConnected = false;
-  await launchApp({ records: [createRecord({ isFavorite: true })] });
-  await openTab('Favorites');
-  await pressButton(/दूध/);
-
+test('a favorite can be copied offline', async () => {
+  await openFavoriteOffline();
   await pressButton('Copy translation');
-  await pressButton('Share');
-
   expect(device.clipboardText).toBe('દૂધ');
+});
+
+test('a favorite can be shared offline', async () => {
+  await openFavoriteOffline();
+  await pressButton('Share');
   expect(Share.share).toHaveBeenCalledWith({ message: 'દૂધ' });
 });
 

@@ -5,7 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import {
-  createDeferredReply,
+  createDeferredResponse,
   getButton,
   launchApp,
   launchWithResult,
@@ -20,7 +20,7 @@ import { createRecord, createRecords } from '../support/records';
 
 describe('launch', () => {
   test('the splash screen stays until the stored theme is known', async () => {
-    const storedSettings = createDeferredReply<string>();
+    const storedSettings = createDeferredResponse<string>();
     jest.mocked(AsyncStorage.getItem).mockReturnValueOnce(storedSettings.promise);
     await launchApp();
     expect(screen.queryByTestId('screen')).toBeNull();

@@ -28,7 +28,7 @@ test.each([
   expect(screen.getByLabelText(label).props).toMatchObject(expected);
 });
 
-test('voice plays a sample at the chosen pitch and rate', async () => {
+test('the Test voice button plays a sample at the chosen pitch and rate', async () => {
   await launchOnSettings();
   await setSlider('Pitch', 0.7);
   await setSlider('Speed', 1.3);
@@ -76,8 +76,12 @@ test('a setting that cannot be stored shows a notice', async () => {
   expect(screen.getByText(/Couldn't save that/)).toBeOnTheScreen();
 });
 
-test('the screen shows the privacy note and the version', async () => {
+test('the screen shows the privacy note', async () => {
   await launchOnSettings();
   expect(screen.getByText(/No account and no tracking/)).toBeOnTheScreen();
+});
+
+test('the screen shows the version', async () => {
+  await launchOnSettings();
   expect(screen.getByText(/^Mitthu \d+\.\d+\.\d+$/)).toBeOnTheScreen();
 });

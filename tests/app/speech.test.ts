@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import {
   advanceTime,
-  createDeferredReply,
+  createDeferredResponse,
   getButton,
   GUJARATI_GREETING,
   launchApp,
@@ -49,7 +49,7 @@ describe('playback', () => {
   });
 
   test('Stop before the speech engine is ready plays nothing', async () => {
-    const voices = createDeferredReply<typeof device.voices>();
+    const voices = createDeferredResponse<typeof device.voices>();
     speech.getAvailableVoicesAsync.mockReturnValueOnce(voices.promise);
     await launchAndListen();
     await pressButton('Stop');

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import {
   advanceTime,
-  createDeferredReply,
+  createDeferredResponse,
   getInput,
   launchApp,
   pressButton,
@@ -71,13 +71,13 @@ test('chips disappear when the next word starts', async () => {
   expect(readChips()).toEqual([]);
 });
 
-test('a late reply for an older word never appears', async () => {
+test('a late response for an older word never appears', async () => {
   const api = await launchInGujarati();
-  const olderReply = createDeferredReply<string[]>();
-  api.listAlternatives.mockReturnValueOnce(olderReply.promise);
+  const olderResponse = createDeferredResponse<string[]>();
+  api.listAlternatives.mockReturnValueOnce(olderResponse.promise);
   await typeText('पानि नमस ');
 
-  await olderReply.resolve(['પાણી']);
+  await olderResponse.resolve(['પાણી']);
 
   expect(readChips()).toEqual(['નમસ્તે', 'નમસ્કાર', 'નમન']);
 });

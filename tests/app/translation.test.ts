@@ -7,7 +7,7 @@ import { readRecords } from '@/services/storage';
 import type { FakeBehavior } from '../../dev/fakeApi';
 import {
   advanceTime,
-  createDeferredReply,
+  createDeferredResponse,
   getButton,
   getInput,
   GUJARATI_GREETING,
@@ -18,17 +18,19 @@ import {
   pressButton,
   queryOutput,
   restartApp,
+  setInput,
   translateText,
   typeText,
 } from '../support/app';
+import { device } from '../support/device';
 import { createRecord } from '../support/records';
 
 async function launchWithPendingRequest(storedData?: Parameters<typeof launchApp>[0]) {
   const api = await launchApp(storedData);
-  const reply = createDeferredReply<string>();
-  api.translateText.mockReturnValueOnce(reply.promise);
+  const response = createDeferredResponse<string>();
+  api.translateText.mockReturnValueOnce(response.promise);
   await translateText();
-  return { reply, signal: api.translateText.mock.lastCall?.[1] };
+  return { response, signal: api.translateText.mock.lastCall?.[1] };
 }
 
 async function launchWithBehavior(behavior: FakeBehavior) {
@@ -40,10 +42,10 @@ async function launchWithBehavior(behavior: FakeBehavior) {
 
 describe('status', () => {
   test('Translate is busy until the result arrives', async () => {
-    const { reply } = await launchWithPendingRequest();
+    const { response } = await launchWithPendingRequest();
     expect(getButton('Translating…')).toBeBusy();
 
-    await reply.resolve(GUJARATI_GREETING);
+    await response.resolve(GUJARATI_GREETING);
 
     expect(getButton('Translate')).not.toBeBusy();
     expect(queryOutput()).toHaveTextContent(GUJARATI_GREETING);
@@ -105,10 +107,10 @@ describe('status', () => {
 });
 
 describe('stale output', () => {
-  test('a new request aborts the one in flight and ignores its reply', async () => {
-    const { reply, signal } = await launchWithPendingRequest();
+  test('a new request aborts the one in flight and ignores its response', async () => {
+    const { response, signal } = await launchWithPendingRequest();
     await pressButton('Translating…');
-    await reply.resolve('જૂનો જવાબ');
+    await response.resolve('જૂનો જવાબ');
     expect(signal?.aborted).toBe(true);
     expect(queryOutput()).toHaveTextContent(GUJARATI_GREETING);
   });
@@ -117,20 +119,20 @@ describe('stale output', () => {
     ['Swap', () => pressButton('Swap languages')],
     ['Clear', () => pressButton('Clear text')],
     ['typing', () => typeText('!')],
-  ])('after %s, a late reply reaches neither the screen nor History', async (_, interrupt) => {
-    const { reply, signal } = await launchWithPendingRequest();
+  ])('after %s, a late response reaches neither the screen nor History', async (_, interrupt) => {
+    const { response, signal } = await launchWithPendingRequest();
     await interrupt();
-    await reply.resolve(GUJARATI_GREETING);
+    await response.resolve(GUJARATI_GREETING);
     expect(signal?.aborted).toBe(true);
     expect(queryOutput()).toBeNull();
     expect(await readRecords()).toEqual([]);
   });
 
-  test('a late reply does not replace a loaded history item', async () => {
-    const { reply } = await launchWithPendingRequest({ records: [createRecord()] });
+  test('a late response does not replace a loaded history item', async () => {
+    const { response } = await launchWithPendingRequest({ records: [createRecord()] });
     await openTab('History');
     await pressButton(/दूध/);
-    await reply.resolve(GUJARATI_GREETING);
+    await response.resolve(GUJARATI_GREETING);
     expect(queryOutput()).toHaveTextContent('દૂધ');
   });
 
@@ -138,6 +140,26 @@ describe('stale output', () => {
     await launchWithResult();
     await typeText('!');
     expect(queryOutput()).toBeNull();
+  });
+});
+
+describe('a word that the keyboard commits on blur', () => {
+  test('is translated if Translate caused the blur', async () => {
+    const api = await launchApp();
+    api.translateText.mockReturnValueOnce(new Promise(() => {}));
+    await translateText('dhanyavad');
+    device.isInputFocused = false;
+
+    await setInput('धन्यवाद');
+
+    expect(queryOutput()).toHaveTextContent('આભાર');
+  });
+
+  test('is not sent without a tap on Translate', async () => {
+    const api = await launchApp();
+    device.isInputFocused = false;
+    await setInput('धन्यवाद');
+    expect(api.translateText).not.toHaveBeenCalled();
   });
 });
 
@@ -149,8 +171,8 @@ describe('swap', () => {
   });
 
   test('an output over the limit is trimmed, with the notice', async () => {
-    const { reply } = await launchWithPendingRequest();
-    await reply.resolve('ક'.repeat(5200));
+    const { response } = await launchWithPendingRequest();
+    await response.resolve('ક'.repeat(5200));
     await pressButton('Swap languages');
     expect(getInput()).toHaveDisplayValue('ક'.repeat(5000));
     expect(screen.getByText('Trimmed to 5000 characters')).toBeOnTheScreen();

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { readRecords } from '@/services/storage';
 
 import type { FakeBehavior } from '../../dev/fakeApi';
 import {
   advanceTime,
-  createDeferredReply,
+  createDeferredResponse,
   getInput,
   GUJARATI_GREETING,
   HINDI_GREETING,
@@ -16,6 +16,7 @@ import {
   queryOutput,
   recordSpeech,
   setAppState,
+  translateText,
 } from '../support/app';
 import { device } from '../support/device';
 import {
@@ -24,10 +25,15 @@ import {
   nativeEvents,
   recorder,
   RECORDING_DIRECTORY_URI,
+  speech,
 } from '../support/nativeModules';
 
 function querySheet() {
   return screen.queryByTestId('bottom-sheet');
+}
+
+function emitRecorderError() {
+  nativeEvents.emit('recordingStatusUpdate', { hasError: true, url: null });
 }
 
 async function launchAndStartRecording() {
@@ -45,11 +51,16 @@ async function launchAndRecord(behavior: FakeBehavior) {
 }
 
 describe('recording', () => {
-  test('the sheet shows the recognition language and the elapsed time', async () => {
+  test('the sheet shows the recognition language', async () => {
     await launchApp({ settings: { direction: 'gu-hi' } });
     await pressButton('Voice input');
-    await advanceTime(7100);
     expect(screen.getByText('ગુજરાતી · Gujarati')).toBeOnTheScreen();
+  });
+
+  test('the sheet shows the elapsed time', async () => {
+    await launchApp();
+    await pressButton('Voice input');
+    await advanceTime(7100);
     expect(screen.getByRole('timer')).toHaveTextContent('0:07/ 1:00');
   });
 
@@ -81,6 +92,25 @@ describe('recording', () => {
     expect(device.fileUris.size).toBe(0);
   });
 
+  test('a short recording that Android fails to finalize is reported as too short', async () => {
+    recorder.stop.mockImplementationOnce(async () => emitRecorderError());
+    await launchApp();
+    await recordSpeech(100);
+    expect(screen.getByText('That was too short')).toBeOnTheScreen();
+  });
+
+  test('a translation that arrives while the recorder starts is not spoken', async () => {
+    const api = await launchApp({ settings: { autoSpeak: true } });
+    api.setBehavior({ delayMs: 1000 });
+    await translateText();
+    recorder.prepareToRecordAsync.mockReturnValueOnce(new Promise(() => {}));
+
+    await pressButton('Voice input');
+    await advanceTime(1000);
+
+    expect(speech.speak).not.toHaveBeenCalled();
+  });
+
   test.each([
     ['Cancel', () => pressButton('Cancel')],
     ["Android's back button", () => fireEvent(screen.getByTestId('bottom-sheet'), 'requestClose')],
@@ -106,7 +136,7 @@ describe('recording', () => {
   });
 
   test('a second tap during the permission request starts no second recording', async () => {
-    const permission = createDeferredReply<{ granted: boolean; canAskAgain: boolean }>();
+    const permission = createDeferredResponse<{ granted: boolean; canAskAgain: boolean }>();
     audio.requestRecordingPermissionsAsync.mockReturnValueOnce(permission.promise);
     await launchApp();
     await pressButton('Voice input');
@@ -142,7 +172,7 @@ describe('recording', () => {
 
   test('a native error during the recording shows an error', async () => {
     await launchAndStartRecording();
-    await act(() => nativeEvents.emit('recordingStatusUpdate', { hasError: true, url: null }));
+    await act(emitRecorderError);
     expect(screen.getByText("Couldn't use the microphone")).toBeOnTheScreen();
   });
 
@@ -162,6 +192,11 @@ describe('transcription', () => {
       audio: new fileSystem.File(String(recorder.uri)),
       lang: 'hi',
     });
+  });
+
+  test('the transcribing stage is announced to screen readers', async () => {
+    await launchAndRecord({ delayMs: Infinity });
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Writing it down…');
   });
 
   test('the recording is deleted after it is transcribed', async () => {
@@ -214,12 +249,12 @@ describe('transcription', () => {
 
   test('a transcript that arrives after Cancel is ignored', async () => {
     const api = await launchApp();
-    const reply = createDeferredReply<string>();
-    api.transcribeAudio.mockReturnValueOnce(reply.promise);
+    const response = createDeferredResponse<string>();
+    api.transcribeAudio.mockReturnValueOnce(response.promise);
     await recordSpeech();
     await pressButton('Cancel');
 
-    await reply.resolve(HINDI_GREETING);
+    await response.resolve(HINDI_GREETING);
 
     expect(getInput()).toHaveDisplayValue('');
   });

@@ -13,7 +13,10 @@ test.each([
   ['a joiner', 'क्\u200Dया', 'क्या'],
   ['a non-joiner', 'क्\u200Cया', 'क्या'],
   ['chandrabindu against anusvara', 'पाँच', 'पांच'],
+  ['a Gujarati chandrabindu against anusvara', 'પા\u0A81ચ', 'પાંચ'],
   ['a no-break space', 'एक\u00A0चाय', 'एक चाय'],
+  ['a line break against a space', 'दूध\nचावल', 'दूध चावल'],
+  ['repeated spaces', 'दूध  चावल', 'दूध चावल'],
   ['letter case', 'WhatsApp', 'whatsapp'],
 ])('ignores %s, in the record or in the query', (_, variant, plain) => {
   expect([countMatches(variant, plain), countMatches(plain, variant)]).toEqual([1, 1]);

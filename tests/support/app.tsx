@@ -111,8 +111,8 @@ export async function setAppState(appState: AppStateStatus) {
   await act(() => calls.forEach(([, listener]) => listener(appState)));
 }
 
-/** Returns a reply that ignores abort signals, as one already on its way to the app does. */
-export function createDeferredReply<Value>() {
+/** Returns a response that ignores abort signals, as one already in transit does. */
+export function createDeferredResponse<Value>() {
   let resolvePromise: (value: Value) => void;
   const promise = new Promise<Value>((resolve) => (resolvePromise = resolve));
   return { promise, resolve: (value: Value) => act(() => resolvePromise(value)) };

@@ -7,6 +7,7 @@ function createDevice() {
   return {
     clipboardText: '',
     isConnected: true as boolean | null,
+    isInputFocused: true,
     isMicrophoneAllowed: true,
     meteringDbfs: -60,
     voices: [HINDI_VOICE, GUJARATI_VOICE],

@@ -37,7 +37,10 @@ beforeEach(async () => {
   jest.restoreAllMocks();
   jest.clearAllMocks();
   jest.spyOn(require('react-native').Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  require('react-native').TextInput.prototype.isFocused = () =>
+    require('./device').device.isInputFocused;
   require('./device').resetDevice();
   require('./nativeModules').resetRecorder();
+  require('./nativeModules').nativeEvents.removeAllListeners();
   await require('@react-native-async-storage/async-storage').clear();
 });

@@ -13,7 +13,7 @@ import { Badge } from '../Badge';
 import { Row } from '../Row';
 import { Touchable, type TouchableProps } from '../Touchable';
 
-/** More than a row shows, and little enough that a long record costs no extra text layout. */
+/** Exceeds the visible length of a row, and bounds the text layout cost of a long record. */
 const SNIPPET_LENGTH = 100;
 
 function createSnippet(text: string): string {

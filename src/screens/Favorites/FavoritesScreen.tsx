@@ -10,9 +10,9 @@ import { useUndoableRemoval } from '@/hooks/useUndoableRemoval';
 
 export function FavoritesScreen(): ReactNode {
   const allRecords = useHistory((state) => state.records);
-  const toggleFavorite = useHistory((state) => state.toggleFavorite);
+  const removeFromFavorites = useHistory((state) => state.removeFromFavorites);
   const favorites = useMemo(() => selectFavoriteItems(allRecords), [allRecords]);
-  const removeFavorite = useUndoableRemoval(toggleFavorite, STRINGS.favorites.removed);
+  const removeFavorite = useUndoableRemoval(removeFromFavorites, STRINGS.favorites.removed);
 
   return (
     <Screen title={STRINGS.tabs.Favorites}>

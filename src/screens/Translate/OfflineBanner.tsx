@@ -6,19 +6,17 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { STRINGS } from '@/constants/strings';
 import { SPACING } from '@/constants/theme';
-import { useIsOffline } from '@/hooks/useStores';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 export function OfflineBanner(): ReactNode {
   const { colors } = useTheme();
-  const isOffline = useIsOffline();
-  if (!isOffline) return null;
+  useAnnouncement(STRINGS.translate.offlineTitle);
   return (
     <Row
       canWrap
       accessible
       role="alert"
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: colors.offlineBanner }]}
     >
       <Icon name="cloud-offline" size={20} color="onOfflineBanner" />

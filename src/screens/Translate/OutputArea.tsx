@@ -10,7 +10,7 @@ import { useDraft } from '@/hooks/useStores';
 import { ErrorCard } from './ErrorCard';
 import { ResultCard } from './ResultCard';
 
-/** The space below the input: the result, an error, or the invitation to start. */
+/** The area below the input: the result, an error, or the empty state. */
 export function OutputArea({ onCardLayout }: { onCardLayout: ViewProps['onLayout'] }): ReactNode {
   const result = useDraft((state) => state.result);
   const errorCode = useDraft((state) => state.errorCode);

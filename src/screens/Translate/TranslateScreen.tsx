@@ -5,7 +5,7 @@ import { Screen } from '@/components/Screen';
 import { SPACING } from '@/constants/theme';
 import { useRecorder } from '@/hooks/useRecorder';
 import { useScrollIntoView } from '@/hooks/useScrollIntoView';
-import { useVoiceInput } from '@/hooks/useStores';
+import { useIsOffline, useVoiceInput } from '@/hooks/useStores';
 
 import { InputCard } from './InputCard';
 import { LanguageBar } from './LanguageBar';
@@ -15,6 +15,7 @@ import { OutputArea } from './OutputArea';
 import { TranslateFooter } from './TranslateFooter';
 
 export function TranslateScreen(): ReactNode {
+  const isOffline = useIsOffline();
   const recorder = useRecorder();
   const startRecording = useVoiceInput((state) => state.startRecording);
   const { scrollViewProps, scrollIntoView } = useScrollIntoView();
@@ -32,7 +33,7 @@ export function TranslateScreen(): ReactNode {
         contentContainerStyle={styles.content}
         {...scrollViewProps}
       >
-        <OfflineBanner />
+        {isOffline && <OfflineBanner />}
         <LanguageBar />
         <InputCard onMicrophonePress={startVoiceInput} />
         <OutputArea onCardLayout={scrollIntoView} />

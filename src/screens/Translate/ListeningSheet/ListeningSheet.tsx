@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { STRINGS } from '@/constants/strings';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDraft, useVoiceInput } from '@/hooks/useStores';
 
 import { BottomSheet } from './BottomSheet';
@@ -11,6 +12,12 @@ import { RecordingProgress } from './RecordingProgress';
 import { SheetContent } from './SheetContent';
 import { StageHeader } from './StageHeader';
 import { VoiceError } from './VoiceError';
+
+function TranscriptionProgress(): ReactNode {
+  const label = STRINGS.listening.transcribing;
+  useAnnouncement(label);
+  return <ActivityIndicator aria-label={label} size={40} style={styles.spinner} />;
+}
 
 interface Props {
   recorder: AudioRecorder;
@@ -41,11 +48,7 @@ export function ListeningSheet({ recorder, onRecordAgain }: Props): ReactNode {
           }}
         >
           <StageHeader title={isRecording ? strings.title : strings.transcribing} />
-          {isRecording ? (
-            <RecordingProgress recorder={recorder} />
-          ) : (
-            <ActivityIndicator aria-label={strings.transcribing} size={40} style={styles.spinner} />
-          )}
+          {isRecording ? <RecordingProgress recorder={recorder} /> : <TranscriptionProgress />}
         </SheetContent>
       )}
     </BottomSheet>
