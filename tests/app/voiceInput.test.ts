@@ -84,6 +84,15 @@ describe('recording', () => {
     expect(api.transcribeAudio).toHaveBeenCalledTimes(1);
   });
 
+  test('the screen lock is disabled only during voice input', async () => {
+    await launchAndStartRecording();
+    expect(device.isScreenLockEnabled).toBe(false);
+
+    await pressButton('Stop');
+
+    expect(device.isScreenLockEnabled).toBe(true);
+  });
+
   test('a recording under half a second is discarded', async () => {
     const api = await launchApp();
     await recordSpeech(100);

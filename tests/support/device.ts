@@ -9,6 +9,7 @@ function createDevice() {
     isConnected: true as boolean | null,
     isInputFocused: true,
     isMicrophoneAllowed: true,
+    isScreenLockEnabled: true,
     meteringDbfs: -60,
     voices: [HINDI_VOICE, GUJARATI_VOICE],
     fileUris: new Set<string>(),

@@ -2,6 +2,7 @@
 
 import { EventEmitter } from 'node:events';
 
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { device } from './device';
@@ -33,6 +34,17 @@ export const clipboard = {
     device.clipboardText = text;
     return true;
   }),
+};
+
+export const keepAwake = {
+  useKeepAwake() {
+    useEffect(() => {
+      device.isScreenLockEnabled = false;
+      return () => {
+        device.isScreenLockEnabled = true;
+      };
+    }, []);
+  },
 };
 
 export const speech = {

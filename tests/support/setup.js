@@ -23,6 +23,7 @@ jest.mock('@react-native-community/netinfo', () => require('./nativeModules').ne
 jest.mock('expo-audio', () => require('./nativeModules').audio);
 jest.mock('expo-clipboard', () => require('./nativeModules').clipboard);
 jest.mock('expo-file-system', () => require('./nativeModules').fileSystem);
+jest.mock('expo-keep-awake', () => require('./nativeModules').keepAwake);
 jest.mock('expo-speech', () => require('./nativeModules').speech);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
