@@ -38,6 +38,7 @@ func (parsed *sentence) parseClauses() {
 			current.assignRoles(previousSubject)
 			previousSubject = current.subject
 			parsed.linkCorrelative(current.subject)
+			current.object = cmp.Or(current.object, parsed.findOmittedObject(&current))
 		}
 		current.linkPredicates(previousSubject)
 		parsed.clauses = append(parsed.clauses, current)
@@ -56,6 +57,25 @@ func (parsed *sentence) linkCorrelative(subject *unit) {
 	if relative != nil {
 		subject.antecedent = relative.controller
 	}
+}
+
+// findOmittedObject returns the object of the previous clause if the sentence's last verb agrees with
+// it: मैंने चाय बनाई पर उसने नहीं पी.
+func (parsed *sentence) findOmittedObject(current *clause) *unit {
+	verb := current.verb
+	needsObject := verb.hasConstruction(perfectiveTag) && verb.isTransitive(verb.Source) && verb.Source.Complement == nil &&
+		!verb.hasTag(morphology.DitransitiveTag) && current.findMarkedDirectObject() == nil
+	// Indefinite objects such as कुछ and क्या are adverbs in the lexicon.
+	hasAdverb := current.findFirst(func(candidate *unit) bool { return candidate.is(morphology.Adverb) }) != nil
+	if !needsObject || hasAdverb || len(parsed.clauses) == 0 || verb.end+1 < len(parsed.words) {
+		return nil
+	}
+	previous := &parsed.clauses[len(parsed.clauses)-1]
+	object := cmp.Or(previous.object, previous.verb)
+	if object == nil || !object.Source.HasGender() || !verb.agreement.Allows(object.Source.Agreement) {
+		return nil
+	}
+	return object
 }
 
 // assignRoles finds the subject and object, and narrows the one that the source verb agrees with.
@@ -82,140 +102,17 @@ func (current *clause) assignRoles(previousSubject *unit) {
 	}
 }
 
-// hasMarkedSubject reports whether the group, with verb as its main verb, takes a subject that is
-// not nominative. Such a group agrees with its object.
-func (current *unit) hasMarkedSubject(verb *morphology.Lexeme) bool {
-	return current.hasConstruction(obligationTag|experiencerTag) || current.hasConstruction(perfectiveTag) && current.isTransitive(verb)
-}
-
-// findMarkedSubject returns the ergative or dative subject, or nil. The Gujarati agentive suffix is
-// also the locative, so it counts only on a word that can be an agent.
-func (current *clause) findMarkedSubject() *unit {
-	verb := current.verb
-	hasDativeSubject := verb.hasConstruction(obligationTag | experiencerTag)
-	agent := current.findFirst(func(candidate *unit) bool {
-		if !candidate.getSourcePostposition().isCase(morphology.LocativeCase) {
-			return isErgative(candidate)
-		}
-		if candidate.isAnimate() || candidate.is(morphology.Pronoun) {
-			return hasDativeSubject || verb.hasConstruction(perfectiveTag) && (verb.isTransitive(verb.Source) || verb.isTransitive(verb.Target))
-		}
-		return false
-	})
-	switch {
-	case agent != nil:
-		return agent
-	case hasDativeSubject:
-		return current.findFirst(func(candidate *unit) bool {
-			return candidate.isAnimate() && candidate.getSourcePostposition().isCase(morphology.DativeCase) ||
-				candidate.isParticipant() && candidate.postpositions == nil
-		})
-	case verb.hasMarkedSubject(verb.Source):
-		firstArgument := current.findFirst(func(candidate *unit) bool {
-			return !candidate.hasTag(morphology.TimeTag) && (candidate.isUnmarkedArgument() || candidate.getSourcePostposition().isCase(morphology.LocativeCase))
-		})
-		return current.findFirst(func(candidate *unit) bool {
-			isInstitution := candidate.is(morphology.Name) || candidate.is(morphology.Noun) && !candidate.hasTag(morphology.TimeTag|morphology.PlaceTag)
-			return isInstitution && (candidate == firstArgument || candidate.is(morphology.Name)) && candidate.getSourcePostposition().isCase(morphology.LocativeCase) ||
-				candidate.isParticipant() && candidate.postpositions == nil
-		})
-	}
-	return nil
-}
-
-// The terms of a subject candidate's score. The first of equal candidates wins.
-const (
-	participantScore       = 100
-	animateScore           = 30
-	pronounScore           = 25
-	inheritedAgentScore    = 15
-	compoundModifierScore  = -5
-	destinationScore       = -10
-	inheritedSubjectScore  = -15
-	measureScore           = -20
-	disagreeingNounScore   = -30
-	impossibleSubjectScore = -100
-)
-
-func (current *clause) findNominativeSubject(previousSubject *unit) {
-	verb, bestScore := current.verb, impossibleSubjectScore
-	if previousSubject != nil && !verb.hasConstruction(imperativeTag) && verb.agreement.Allows(ignoreCase(previousSubject.agreement)&morphology.Direct) {
-		current.subject, bestScore = previousSubject, inheritedSubjectScore
-		if verb.Source.HasTag(morphology.ErgativeTag|morphology.MotionTag) && previousSubject.isAnimate() {
-			bestScore = inheritedAgentScore
-		}
-	}
-	for index := range current.units {
-		if score := current.scoreSubject(index); score > bestScore {
-			current.subject, bestScore = &current.units[index], score
-		}
-	}
-	current.isSubjectInherited = current.subject == previousSubject
-}
-
-func (current *clause) scoreSubject(index int) int {
-	candidate, verb := &current.units[index], current.verb
-	switch {
-	case !candidate.isUnmarkedArgument():
-		return impossibleSubjectScore
-	case candidate.isParticipant():
-		return participantScore
-	case !candidate.isAnimate() && candidate.isNoun() && current.isNonfiniteArgument(index):
-		return impossibleSubjectScore
-	case verb.hasConstruction(imperativeTag):
-		return impossibleSubjectScore
-	case !candidate.isConjoined && !verb.agreement.Allows(candidate.agreement&morphology.Direct):
-		return scoreDisagreeingSubject(candidate, verb)
-	case candidate.hasTag(morphology.TimeTag | morphology.UnitTag):
-		return measureScore
-	}
-	score := 0
-	switch {
-	case candidate.isAnimate():
-		score = animateScore
-	case candidate.is(morphology.Pronoun):
-		score = pronounScore
-	case candidate.hasTag(morphology.PlaceTag) && verb.hasTag(morphology.MotionTag):
-		if verb.hasTag(morphology.DerivedTag) {
-			return impossibleSubjectScore
-		}
-		score = destinationScore
-	}
-	if next := &current.units[index+1]; candidate.isNoun() && next.is(morphology.Noun) && !candidate.isAnimate() && !next.isAnimate() {
-		score += compoundModifierScore
-	}
-	return score
-}
-
-// scoreDisagreeingSubject allows for nouns whose gender varies among writers (હિન્દી આવડતું નથી), if
-// candidate cannot be the object, destination or measure of verb.
-func scoreDisagreeingSubject(candidate, verb *unit) int {
-	const complementTags = morphology.ErgativeTag | morphology.MotionTag
-	takesComplement := verb.Source.HasTag(complementTags) || verb.Target.HasTag(complementTags) || verb.Source.HasGender()
-	if takesComplement || !verb.agreement.Allows(morphology.ThirdPerson) || !candidate.is(morphology.Noun) ||
-		candidate.hasTag(morphology.TimeTag|morphology.UnitTag|morphology.PlaceTag) {
-		return impossibleSubjectScore
-	}
-	return disagreeingNounScore
-}
-
-// isNonfiniteArgument reports whether the noun at index belongs to a nonfinite verb that follows it.
-func (current *clause) isNonfiniteArgument(index int) bool {
-	next := &current.units[index+1]
-	if next == current.verb || next.tense == nil {
-		return false
-	}
-	return next.hasTag(morphology.ErgativeTag|morphology.MotionTag) || current.findObject(len(current.units)-1) != nil
-}
-
 // findObject returns the unmarked object of the verb at verbIndex, or nil.
 func (current *clause) findObject(verbIndex int) *unit {
 	verb := &current.units[verbIndex]
+	// A verb that shows agreement can share the object of a participle: किताब खरीदकर पढ़ी.
+	sharesObject := verb.Source.HasTag(morphology.ErgativeTag) && (verb.Target.HasTag(morphology.AdjectiveTag) ||
+		verb.hasConstruction(perfectiveTag) && (verb.agreement.Requires(morphology.Feminine) || verb.agreement.Requires(morphology.Plural)))
 	var measure *unit
 	for index := range slices.Backward(current.units[:verbIndex]) {
 		candidate := &current.units[index]
 		switch {
-		case candidate.tense != nil && !candidate.hasConstruction(attributiveTag):
+		case candidate.tense != nil && !candidate.hasConstruction(attributiveTag) && !sharesObject:
 			return measure
 		case candidate == current.subject || !candidate.isUnmarkedArgument():
 		case candidate.hasTag(morphology.PlaceTag) && verb.hasTag(morphology.MotionTag):

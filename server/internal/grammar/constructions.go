@@ -11,7 +11,7 @@ import (
 )
 
 // constructionTags is a set of syntactic properties of a verb construction.
-type constructionTags uint16
+type constructionTags uint32
 
 const (
 	perfectiveTag  constructionTags = 1 << iota // The subject of a transitive verb is ergative.
@@ -28,6 +28,7 @@ const (
 	futureTag                                   // Future time reference.
 	nonfiniteTag                                // Does not end a clause.
 	attributiveTag                              // Modifies the following noun, and applies only before one.
+	purposiveTag                                // Can state the purpose of a verb of motion.
 	finalTag                                    // Applies only at the end of a clause.
 	medialTag                                   // Never applies at the end of a clause.
 )
@@ -36,7 +37,7 @@ var constructionTagsByName = map[string]constructionTags{
 	"perfective": perfectiveTag, "transitive": transitiveTag, "obligation": obligationTag,
 	"experiencer": experiencerTag, "copula": copulaTag, "imperative": imperativeTag, "past": pastTag,
 	"future": futureTag, "nonfinite": nonfiniteTag, "attributive": attributiveTag, "final": finalTag,
-	"medial": medialTag, "passive": passiveTag,
+	"medial": medialTag, "passive": passiveTag, "purposive": purposiveTag,
 	"separable": separableTag, "stative": stativeTag, "hortative": hortativeTag,
 }
 

@@ -20,6 +20,8 @@ const (
 	rareWordScore = -2
 	// gerundWordScore favors सोने से पहले as a verb, but not सोने का.
 	gerundWordScore = 2
+	// purposiveScore favors सोने as a verb before a verb of motion.
+	purposiveScore = 4
 	// preferenceScore lets the neighbors of a word override the order of partOfSpeechScores.
 	preferenceScore = 3
 	// unlikelyScore outweighs any number of words.
@@ -44,6 +46,9 @@ func (parsed *sentence) scoreVerb(match *unit) int {
 		if match.hasConstruction(attributiveTag) {
 			score = gerundWordScore
 		}
+		if match.hasConstruction(purposiveTag) && parsed.hasReadingTag(match.end, morphology.MotionTag) {
+			score += purposiveScore
+		}
 	case match.hasConstruction(imperativeTag) && match.agreement.Requires(morphology.Singular) && match.end == match.start+1 && parsed.isClauseBoundary(match.end):
 		// The bare stem is often spelled like a noun or particle.
 		score = preferenceScore
@@ -58,7 +63,7 @@ func (parsed *sentence) scoreVerb(match *unit) int {
 	if lacksErgative {
 		score--
 	}
-	if match.Source.Complement == nil && parsed.isNominalHomograph(match) {
+	if match.Source.Complement == nil && !parsed.hasReadingTag(match.start+1, morphology.AuxiliaryTag) && parsed.isNominalHomograph(match) {
 		score += unlikelyScore
 	}
 	return score
@@ -80,8 +85,8 @@ func (parsed *sentence) isNominalHomograph(match *unit) bool {
 	case homograph.HasTag(morphology.UnitTag):
 		// बस दो बजे है
 		return match.end == match.start+1 || parsed.hasInOpenClause((*unit).isUnmarkedArgument)
-	case parsed.isWordWithCopula(match):
-		// દુકાન મારી છે, ભાડું વધારે છે, दरवाज़ा खुला है
+	case parsed.isWordWithCopula(match), match.end == match.start+2 && parsed.hasReadingTag(match.start+1, morphology.NegationTag) && match.hasConstruction(futureTag):
+		// દુકાન મારી છે, ભાડું વધારે છે, दरवाज़ा खुला है, હવે વધારે નહીં
 		return !parsed.hasInOpenClause(isAgent) && (match.hasConstruction(perfectiveTag) || match.hasTag(morphology.ErgativeTag))
 	}
 	// दुकान खुली रहती है
@@ -142,7 +147,7 @@ func (parsed *sentence) scoreWord(match *unit) int {
 	case morphology.Conjunction:
 		// और also means "more": थोड़ा और, मुझे और चाहिए.
 		if previous != nil && match.hasTag(morphology.CoordinatingTag) && !previous.isFiniteVerb() && parsed.lacksConjunct(previous, match.end) {
-			score -= preferenceScore
+			score -= wordScore
 		}
 	case morphology.Determiner:
 		if match.hasTag(morphology.TimeTag) && !parsed.isTimeNoun(match.end) {
@@ -191,6 +196,7 @@ func (parsed *sentence) scoreNumeral(match *unit) int {
 // lacksConjunct reports whether previous and the word at next cannot be the two sides of "and".
 func (parsed *sentence) lacksConjunct(previous *unit, next int) bool {
 	isBeforeVerb := parsed.findReading(next, morphology.Verb) != nil && !parsed.isNounPhraseStart(next, morphology.AnyAgreement) && previous.tense == nil
-	return isBeforeVerb || parsed.findReading(previous.start, morphology.Determiner) != nil && !previous.is(morphology.Pronoun) ||
+	return isBeforeVerb || parsed.hasReadingTag(next, morphology.NegationTag) && previous.is(morphology.Adverb) ||
+		parsed.findReading(previous.start, morphology.Determiner) != nil && !previous.is(morphology.Pronoun) ||
 		previous.is(morphology.Pronoun) && previous.getSourcePostposition().isCase(morphology.DativeCase) && parsed.findReading(next, morphology.Pronoun) == nil
 }

@@ -21,6 +21,8 @@ type verbCursor struct {
 	headword   *morphology.Headword
 	agreement  morphology.Agreement
 	negator    morphology.Category
+	// isProhibitive reports whether the negator requires an imperative.
+	isProhibitive bool
 }
 
 func newVerbCursor(start, end int, headword *morphology.Headword) verbCursor {
@@ -98,7 +100,8 @@ func (parsed *sentence) matchTenses(cursor verbCursor, paradigm morphology.Parad
 		if tense.source.negator != "" {
 			parsed.consumeTrailingNegator(&next)
 		}
-		if next.negator != tense.source.negator || !parsed.allowsPosition(tense, next.end, next.agreement) {
+		isNegatorValid := next.negator == tense.source.negator && (!next.isProhibitive || tense.tags&imperativeTag != 0)
+		if !isNegatorValid || !parsed.allowsPosition(tense, next.end, next.agreement) {
 			continue
 		}
 		next.tense = tense
@@ -144,7 +147,7 @@ func (parsed *sentence) skipInterruption(cursor *verbCursor) bool {
 	particle := parsed.findReading(cursor.end, morphology.Particle)
 	switch {
 	case negator != nil && cursor.negator == "":
-		cursor.negator = negator.Category
+		cursor.negator, cursor.isProhibitive = negator.Category, negator.HasTag(morphology.ProhibitiveTag)
 		cursor.agreement = cursor.agreement.Narrow(negator.FormAgreement)
 	case negator == nil && particle != nil && particle.HasTag(morphology.EmphaticTag) && cursor.particle == nil && cursor.end > cursor.start:
 		cursor.particle = particle.Senses[0].Target
@@ -175,7 +178,9 @@ func (parsed *sentence) allowsPosition(tense *construction, end int, agreement m
 	case tense.tags&medialTag != 0:
 		return !parsed.isClauseBoundary(end)
 	case tense.tags&attributiveTag != 0:
-		return parsed.isNounPhraseStart(end, agreement)
+		// Before a noun, की is the genitive and not a participle of करना.
+		isGenitive := len(tense.source.slots) == 1 && parsed.source.CaseMarkers.FindAgreement(parsed.words[end-1], morphology.GenitiveCase) != 0
+		return !isGenitive && parsed.isNounPhraseStart(end, agreement)
 	}
 	return true
 }

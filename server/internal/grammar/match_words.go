@@ -85,16 +85,16 @@ func (parsed *sentence) addWordMatch(start, end int, reading morphology.Reading,
 	if !match.is(morphology.Conjunction) && !match.is(morphology.Particle) && !match.is(morphology.Phrase) {
 		parsed.attachPostposition(&marked, suffix)
 	}
+	isPronounHomograph := match.is(morphology.Determiner) && parsed.findReading(start, morphology.Pronoun) != nil
+	// Some postpositions are also adverbs: બેગ સાથે રાખો, રોજ સાથે જમો.
+	isBeforeAdverb := suffix == "" && parsed.findReading(end, morphology.Adverb) != nil
 	if match.hasTag(morphology.AdverbialTag) {
-		// Before a genitive, अगले महीने is a determiner and a noun.
-		if suffix == "" && (!marked.isGenitive() || end == start+1) {
+		// Before a postposition, अगले महीने is a determiner and a noun.
+		if suffix == "" && (marked.postpositions == nil || isBeforeAdverb || end == start+1) {
 			parsed.addMatch(match)
 		}
 		return
 	}
-	isPronounHomograph := match.is(morphology.Determiner) && parsed.findReading(start, morphology.Pronoun) != nil
-	// Some postpositions are also adverbs: બેગ સાથે રાખો, રોજ સાથે જમો.
-	isBeforeAdverb := suffix == "" && parsed.findReading(end, morphology.Adverb) != nil
 	isAdverbPair := isBeforeAdverb && match.is(morphology.Adverb) && !match.hasTag(morphology.TimeTag)
 	if marked.postpositions != nil && !isPronounHomograph && !isAdverbPair {
 		parsed.addMatch(marked)

@@ -86,7 +86,7 @@ func (parsed *sentence) chooseMatch(bestIndex int) int {
 			other := &parsed.matches[otherIndex]
 			isOutranked = isOutranked || other.isSameVerbGroup(match) && other.outranks(match)
 		}
-		if index == bestIndex || !isOutranked && !parsed.isFragment(match) && !parsed.isLexicalized(match) {
+		if index == bestIndex || !isOutranked && !parsed.isFragment(match) && !parsed.isLexicalized(match) && !parsed.isModifierHomograph(match) {
 			penalty := min(maxMatchPenalty, float32(parsed.matches[bestIndex].score-match.score)/wordScore)
 			options = append(options, option{label: match.Source.ID, class: match.getClass().Combine(parsed.id), penalty: penalty, end: match.end})
 			matchIndexes = append(matchIndexes, index)
@@ -100,9 +100,10 @@ func (parsed *sentence) chooseMatch(bestIndex int) int {
 }
 
 // isFragment reports whether match is only the beginning of a longer match: a negator or the same
-// verb without its auxiliaries, or a word before another that is unknown on its own.
+// verb without its auxiliaries, or a word before another that cannot stand on its own.
 func (parsed *sentence) isFragment(match *unit) bool {
-	needsMoreWords := len(parsed.getReadings(match.end)) == 0 || findNegator(parsed.readings[match.start]) != nil
+	needsMoreWords := len(parsed.getReadings(match.end)) == 0 || findNegator(parsed.readings[match.start]) != nil ||
+		parsed.hasReadingTag(match.end, morphology.AuxiliaryTag)
 	for index := range parsed.matches {
 		other := &parsed.matches[index]
 		isSameVerb := match.tense != nil && other.headword == match.headword && len(other.auxiliaries) == len(match.auxiliaries)
@@ -123,6 +124,17 @@ func (parsed *sentence) isLexicalized(match *unit) bool {
 		}
 	}
 	return false
+}
+
+// isModifierHomograph reports whether match is a one-word verb that stands where only a modifier of
+// the following noun can: मेरे दो भाई, મારી બહેન.
+func (parsed *sentence) isModifierHomograph(match *unit) bool {
+	if match.tense == nil || match.end > match.start+1 || !parsed.isNounPhraseStart(match.end, morphology.AnyAgreement) {
+		return false
+	}
+	previous := parsed.getLastUnit()
+	return parsed.hasReadingTag(match.start, morphology.PersonalTag) && !match.isFiniteVerb() ||
+		previous != nil && previous.isGenitive() && match.hasConstruction(imperativeTag)
 }
 
 func (current *unit) isSameVerbGroup(other *unit) bool {

@@ -124,10 +124,13 @@ func (parsed *sentence) findCueRange(index int) (start, end int) {
 
 // matchesCue reports whether cue is the lemma or one of the words of candidate. A cue that starts
 // with "#" names a part of speech, a lexical tag or a construction tag; "#nominative" is a person or
-// animal with no postposition.
+// animal with no postposition, and "#agentive" is one with the Gujarati suffix -એ.
 func (parsed *sentence) matchesCue(candidate *unit, cue string) bool {
-	if cue == "#nominative" {
+	switch cue {
+	case "#nominative":
 		return candidate.isUnmarkedArgument() && candidate.isAnimate()
+	case "#agentive":
+		return candidate.getSourcePostposition().isCase(morphology.LocativeCase) && candidate.isAnimate()
 	}
 	if name, isProperty := strings.CutPrefix(cue, "#"); isProperty {
 		return candidate.is(morphology.PartOfSpeech(name)) || candidate.hasTag(morphology.FindTag(name)) ||

@@ -96,6 +96,11 @@ func (parsed *sentence) findReading(index int, partsOfSpeech ...morphology.PartO
 	return nil
 }
 
+// hasReadingTag reports whether a reading of the word at index has any of tags.
+func (parsed *sentence) hasReadingTag(index int, tags morphology.Tags) bool {
+	return slices.ContainsFunc(parsed.getReadings(index), func(reading morphology.Reading) bool { return reading.HasTag(tags) })
+}
+
 // isPunctuation reports whether the token at index is a symbol or lies outside the sentence.
 func (parsed *sentence) isPunctuation(index int) bool {
 	first, _ := utf8.DecodeRuneInString(parsed.getWord(index))

@@ -49,6 +49,8 @@ func TestVerbAgreement(t *testing.T) {
 		{"a future question with no subject addresses the listener", "चाय लेंगे?", "ચા લેશો?"},
 		{"a future statement with no subject is in the first person", "अब निकलेंगे", "હવે નીકળીશું"},
 		{"a subject can have a variant gender", "મને હિન્દી આવડતું નથી", "मुझे हिंदी नहीं आती"},
+		{"an adverb before a gerund ignores the main verb", "देर से आने की आदत है", "મોડા આવવાની આદત છે"},
+		{"the condition of a command addresses the listener", "પહોંચે તો કહેજે", "पहुँचो तो कहना"},
 	})
 }
 
@@ -66,6 +68,9 @@ func TestCaseTransfer(t *testing.T) {
 		{"the reflexive takes the person of the subject", "मैं अपनी किताब पढ़ता हूँ", "હું મારું પુસ્તક વાંચું છું"},
 		{"a possessive of the subject becomes reflexive", "હું મારું પુસ્તક વાંચું છું", "मैं अपनी किताब पढ़ता हूँ"},
 		{"a command implies the listener", "अपना नाम लिखिए", "તમારું નામ લખો"},
+		{"a later clause inherits the object", "मैंने किताब खरीदी लेकिन नहीं पढ़ी", "મેં પુસ્તક ખરીદ્યું પણ ન વાંચ્યું"},
+		{"a verb shares the object of a participle", "मैंने किताब खरीदकर पढ़ी", "મેં પુસ્તક ખરીદીને વાંચ્યું"},
+		{"a governed dative is not the subject of an obligation", "बहन को बुलाना पड़ेगा", "બહેનને બોલાવવી પડશે"},
 	})
 }
 
@@ -82,6 +87,8 @@ func TestAmbiguousWords(t *testing.T) {
 		{"a numeral can be a plural noun", "ઘણી બસો છે", "बहुत बसें हैं"},
 		{"a count is not a range", "एक दो तीन चार", "એક બે ત્રણ ચાર"},
 		{"an adverb before a genitive is a noun phrase", "अगले महीने की फ़ीस", "આવતા મહિનાની ફી"},
+		{"an infinitive precedes a verb of motion", "मैं सोने जाती हूँ", "હું સૂવા જાઉં છું"},
+		{"a noun cannot precede an auxiliary", "બોલી શકતી નથી", "नहीं बोल सकती"},
 	})
 }
 

@@ -42,6 +42,8 @@ func (parsed *sentence) transferDependents(current *clause) {
 			if dependent.Target.HasTag(morphology.AdjectiveTag) {
 				dependent.dependentForm = parsed.findComplementConcord(current)
 			}
+		case dependent.hasTag(morphology.AdverbialTag) && current.verb != nil && current.units[index+1].isIntransitiveGerund():
+			dependent.targetForm = current.findAgentConcord()
 		case dependent.hasTag(morphology.AdverbialTag) && dependent.controller == nil && current.verb != nil:
 			dependent.targetForm = parsed.findComplementConcord(current)
 		case dependent.isNominal():
@@ -137,96 +139,6 @@ func (parsed *sentence) omitsPluralEnding(noun *unit, formAgreement, grammatical
 	paradigm := noun.Target.Paradigm
 	singular := indic.FoldWord(paradigm.Inflect(morphology.Base, morphology.Singular&grammaticalCase))
 	return paradigm.FindAgreement(singular, morphology.Base).Allows(morphology.Plural)
-}
-
-// findVerbConcord returns the target agreement of the clause's finite verb.
-func (parsed *sentence) findVerbConcord(current *clause) morphology.Agreement {
-	verb, subject := current.verb, current.subject
-	agreesWithObject := verb.hasMarkedSubject(verb.Target)
-	switch {
-	case subject != nil && !agreesWithObject:
-		return getSubjectConcord(subject, verb)
-	case verb.hasConstruction(imperativeTag):
-		return parsed.mapImperative(verb.agreement)
-	case !agreesWithObject && !verb.agreement.Allows(morphology.ThirdPerson):
-	case !agreesWithObject && verb.hasConstruction(futureTag) && verb.agreement.Requires(morphology.Plural) && parsed.getWord(verb.end) == "?":
-		return parsed.mapImperative(morphology.Plural)
-	case verb.Target.HasGender() && (agreesWithObject || !verb.Target.HasTag(morphology.ErgativeTag) || verb.auxiliaries != nil):
-		return verb.targetConcord
-	case current.object != nil && (agreesWithObject || verb.hasMarkedSubject(verb.Source)):
-		return ignoreCase(current.object.targetConcord) & morphology.Direct
-	case agreesWithObject && parsed.from == indic.Hindi && verb.hasConstruction(perfectiveTag):
-		if object := current.findMarkedDirectObject(); object != nil {
-			return ignoreCase(object.targetConcord).Project(morphology.Gender) & object.targetConcord.Project(morphology.Number) & morphology.ThirdPerson & morphology.Direct
-		}
-	case agreesWithObject && (current.findMarkedDirectObject() != nil || !verb.hasMarkedSubject(verb.Source) || verb.hasConstruction(obligationTag)):
-		return parsed.mapAgreement(morphology.AnyAgreement)
-	}
-	if verb.Source.HasGender() && verb.agreement.Allows(verb.Source.Agreement&morphology.ThirdPerson) {
-		return parsed.mapAgreement(morphology.AnyAgreement)
-	}
-	return parsed.mapAgreement(verb.agreement.Narrow(parsed.inferOmittedPerson(current)))
-}
-
-// inferOmittedPerson returns the likeliest person of an omitted subject. One Hindi plural form
-// serves "we", "they" and the polite "you"; one Gujarati future serves "I" and "you".
-func (parsed *sentence) inferOmittedPerson(current *clause) morphology.Agreement {
-	verb := current.verb
-	isAfterImperative := current.offset > 0 && parsed.units[current.offset-1].hasConstruction(imperativeTag)
-	if !verb.agreement.Allows(morphology.FirstPerson) || verb.agreement.Requires(morphology.FirstPerson) {
-		return morphology.AnyAgreement
-	}
-	isStatement := parsed.getWord(verb.end) != "?"
-	isFirstPerson := verb.hasConstruction(futureTag) && isStatement ||
-		verb.agreement.Requires(morphology.Plural) && (verb.hasConstruction(hortativeTag) || isAfterImperative)
-	if parsed.decide(current.offset+len(current.units)-1, firstPersonLabel, isFirstPerson) {
-		return morphology.FirstPerson
-	}
-	return morphology.AnyAgreement
-}
-
-// findComplementConcord returns the agreement of an adjective that forms part of the predicate. It
-// describes the object of a transitive verb (કામ પૂરું કરો), and otherwise the subject (પાછા આવો).
-func (parsed *sentence) findComplementConcord(current *clause) morphology.Agreement {
-	verb := current.verb
-	switch isTransitive := verb.Target.HasTag(morphology.ErgativeTag); {
-	case isTransitive && current.object != nil:
-		return ignoreCase(current.object.targetConcord) & morphology.Direct
-	case isTransitive && !verb.hasConstruction(passiveTag) && !verb.hasMarkedSubject(verb.Target):
-		return parsed.mapAgreement(morphology.AnyAgreement)
-	case !isTransitive && verb.hasMarkedSubject(verb.Target) && current.object == nil && parsed.from == indic.Hindi:
-		return morphology.Masculine & morphology.Plural
-	}
-	return parsed.findVerbConcord(current)
-}
-
-// getSubjectConcord makes a conjoined subject plural. Things may instead agree with the nearest one.
-func getSubjectConcord(subject, verb *unit) morphology.Agreement {
-	concord := ignoreCase(subject.targetConcord) & morphology.Direct
-	second := subject.controller
-	if !subject.isConjoined || second == nil {
-		return concord
-	}
-	if !subject.isAnimate() && !second.isAnimate() && (verb.agreement.Allows(morphology.Singular) || second.targetConcord.Requires(morphology.Plural)) {
-		return ignoreCase(second.targetConcord) & morphology.Direct
-	}
-	gender := morphology.Masculine
-	if (concord | second.targetConcord).Requires(morphology.Feminine) {
-		gender = morphology.Feminine
-	}
-	return gender & morphology.Plural & concord.Resolve(morphology.Person) & morphology.Direct
-}
-
-// findMarkedDirectObject returns a direct object with the dative marker. A Gujarati perfective
-// agrees with it, and a Hindi one does not: તેણે સીતાને જોઈ, उसने सीता को देखा.
-func (current *clause) findMarkedDirectObject() *unit {
-	if current.verb.hasTag(morphology.DitransitiveTag) {
-		return nil
-	}
-	return current.findFirst(func(candidate *unit) bool {
-		return candidate != current.subject && candidate.isNominal() && !candidate.hasTag(morphology.TimeTag) &&
-			candidate.getSourcePostposition().isCase(morphology.DativeCase)
-	})
 }
 
 // mapAgreement converts the agreement of a source word that has no controller. The Hindi default,

@@ -106,6 +106,10 @@ func (current *unit) isFiniteVerb() bool {
 	return current.tense != nil && current.tense.tags&nonfiniteTag == 0
 }
 
+func (current *unit) isIntransitiveGerund() bool {
+	return current.hasConstruction(nonfiniteTag) && !current.Target.HasTag(morphology.ErgativeTag)
+}
+
 // isTransitive reports whether the verb group, with verb as its main verb, takes an ergative subject
 // in the perfective. The last auxiliary decides.
 func (current *unit) isTransitive(verb *morphology.Lexeme) bool {

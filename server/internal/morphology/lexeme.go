@@ -55,6 +55,8 @@ const (
 	HeadTag                          // A noun that is usually the last part of a compound: नंबर, कार्ड.
 	AdverbialTag                     // An adverb that contains a case ending, and so takes no postposition.
 	QuestionTag                      // A particle that follows the verb of a yes-or-no question.
+	ProhibitiveTag                   // A negator that occurs only in commands.
+	AuxiliaryTag                     // A verb that is never the main verb.
 	StandaloneTag                    // Applies only as a whole clause.
 
 	PluralTag     // The lemma itself is a plural.
@@ -76,6 +78,7 @@ var tagsByName = map[string]Tags{
 	"adjective": AdjectiveTag, "preverbal": PreverbalTag, "emphatic": EmphaticTag,
 	"ditransitive": DitransitiveTag, "head": HeadTag, "personal": PersonalTag, "epicene": EpiceneTag,
 	"relative": RelativeTag, "derived": DerivedTag, "adverbial": AdverbialTag, "question": QuestionTag,
+	"prohibitive": ProhibitiveTag, "auxiliary": AuxiliaryTag,
 }
 
 // FindTag returns the tag with the given name in the tables, or zero.
