@@ -115,14 +115,19 @@ func (current *clause) findObject(verbIndex int) *unit {
 		case candidate.tense != nil && !candidate.hasConstruction(attributiveTag) && !sharesObject:
 			return measure
 		case candidate == current.subject || !candidate.isUnmarkedArgument():
-		case candidate.hasTag(morphology.PlaceTag) && verb.hasTag(morphology.MotionTag):
+		case candidate.hasTag(morphology.PlaceTag) && (verb.hasTag(morphology.MotionTag) || verb == current.verb && current.findMarkedDirectObject() != nil):
 		case !candidate.hasTag(morphology.TimeTag | morphology.UnitTag):
 			return candidate
-		case measure == nil && verb.agreement.Allows(candidate.agreement&morphology.Direct):
+		case measure == nil && !isDuration(candidate, verb) && verb.agreement.Allows(candidate.agreement&morphology.Direct):
 			measure = candidate
 		}
 	}
 	return measure
+}
+
+// isDuration reports whether candidate is a noun of time with an intransitive verb: आधा घंटा रुकना है.
+func isDuration(candidate, verb *unit) bool {
+	return candidate.hasTag(morphology.TimeTag) && verb.headword != nil && !verb.Target.HasTag(morphology.ErgativeTag)
 }
 
 // linkPredicates links each modifier that has no head noun, and each infinitive, to the argument

@@ -49,7 +49,7 @@ func (parsed *sentence) scoreVerb(match *unit) int {
 		if match.hasConstruction(purposiveTag) && parsed.hasReadingTag(match.end, morphology.MotionTag) {
 			score += purposiveScore
 		}
-	case match.hasConstruction(imperativeTag) && match.agreement.Requires(morphology.Singular) && match.end == match.start+1 && parsed.isClauseBoundary(match.end):
+	case match.isBareImperative() && parsed.isClauseBoundary(match.end):
 		// The bare stem is often spelled like a noun or particle.
 		score = preferenceScore
 	case parsed.isClauseBoundary(match.end), match.headword == nil && parsed.findReading(match.end, morphology.Verb) == nil:
@@ -161,6 +161,10 @@ func (parsed *sentence) scoreWord(match *unit) int {
 		if isAttributive || match.postpositions == nil && isPredicative {
 			score += preferenceScore
 		}
+	case morphology.Name:
+		if match.hasTag(morphology.PersonTag) && parsed.isNamePosition(match) {
+			score += 2 * preferenceScore
+		}
 	case morphology.Numeral:
 		score += parsed.scoreNumeral(match)
 	case morphology.Adverb:
@@ -176,6 +180,13 @@ func (parsed *sentence) scoreWord(match *unit) int {
 		}
 	}
 	return score
+}
+
+// isNamePosition reports whether match stands where a personal name is likelier than the common noun
+// of the same spelling: दीपक ने कहा, आशा कल आई, but not आशा है.
+func (parsed *sentence) isNamePosition(match *unit) bool {
+	isInitialAgent := match.start == 0 && isAgent(match) && !parsed.isPunctuation(match.end)
+	return isErgative(match) || isInitialAgent && parsed.findReading(match.end, morphology.Verb) == nil
 }
 
 func (parsed *sentence) scoreNumeral(match *unit) int {

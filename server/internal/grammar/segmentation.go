@@ -86,7 +86,7 @@ func (parsed *sentence) chooseMatch(bestIndex int) int {
 			other := &parsed.matches[otherIndex]
 			isOutranked = isOutranked || other.isSameVerbGroup(match) && other.outranks(match)
 		}
-		if index == bestIndex || !isOutranked && !parsed.isFragment(match) && !parsed.isLexicalized(match) && !parsed.isModifierHomograph(match) {
+		if index == bestIndex || !isOutranked && parsed.isPlausible(match) {
 			penalty := min(maxMatchPenalty, float32(parsed.matches[bestIndex].score-match.score)/wordScore)
 			options = append(options, option{label: match.Source.ID, class: match.getClass().Combine(parsed.id), penalty: penalty, end: match.end})
 			matchIndexes = append(matchIndexes, index)
@@ -97,6 +97,16 @@ func (parsed *sentence) chooseMatch(bestIndex int) int {
 		parsed.context = append(parsed.context, previousClassFeature.Combine(previous.getClass()))
 	}
 	return matchIndexes[parsed.choose(parsed.matches[0].start, options, slices.Index(matchIndexes, bestIndex))]
+}
+
+// isPlausible reports whether the selection model may prefer match to the best match.
+func (parsed *sentence) isPlausible(match *unit) bool {
+	isMedialStem := match.isBareImperative() && !parsed.isClauseBoundary(match.end)
+	// In कई सालों से, the modifier needs the noun inside the listed adverb.
+	previous := parsed.getLastUnit()
+	hidesHead := match.hasTag(morphology.AdverbialTag) && previous != nil && previous.isModifier() &&
+		parsed.findReading(match.start, morphology.Noun) != nil
+	return !isMedialStem && !hidesHead && !parsed.isFragment(match) && !parsed.isLexicalized(match) && !parsed.isModifierHomograph(match)
 }
 
 // isFragment reports whether match is only the beginning of a longer match: a negator or the same

@@ -13,6 +13,9 @@ const maxCueDistance = 8
 // vetoedProximity marks an option that a negated cue excludes.
 const vetoedProximity = -1
 
+// vetoPenalty keeps the selection model from choosing a vetoed sense.
+const vetoPenalty = 20
+
 // selectSenses chooses each unit's construction and lexicon sense. By default, the nearest context cue decides.
 func (parsed *sentence) selectSenses() {
 	for index := range parsed.units {
@@ -38,8 +41,12 @@ func (parsed *sentence) selectSense(index int) {
 	}
 	options, defaultIndex, bestProximity := parsed.options[:0], 0, 0
 	for senseIndex, sense := range current.headword.Senses {
+		proximity := parsed.measureCueProximity(index, sense.Context)
 		options = append(options, option{label: sense.Source.ID.Combine(sense.Target.ID), end: current.end})
-		if proximity := parsed.measureCueProximity(index, sense.Context); proximity > bestProximity {
+		if proximity == vetoedProximity {
+			options[senseIndex].penalty = vetoPenalty
+		}
+		if proximity > bestProximity {
 			defaultIndex, bestProximity = senseIndex, proximity
 		}
 	}

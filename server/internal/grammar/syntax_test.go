@@ -51,6 +51,7 @@ func TestVerbAgreement(t *testing.T) {
 		{"a subject can have a variant gender", "મને હિન્દી આવડતું નથી", "मुझे हिंदी नहीं आती"},
 		{"an adverb before a gerund ignores the main verb", "देर से आने की आदत है", "મોડા આવવાની આદત છે"},
 		{"the condition of a command addresses the listener", "પહોંચે તો કહેજે", "पहुँचो तो कहना"},
+		{"an omitted female listener is plural", "कहाँ जाती हो", "ક્યાં જાઓ છો"},
 	})
 }
 
@@ -71,6 +72,7 @@ func TestCaseTransfer(t *testing.T) {
 		{"a later clause inherits the object", "मैंने किताब खरीदी लेकिन नहीं पढ़ी", "મેં પુસ્તક ખરીદ્યું પણ ન વાંચ્યું"},
 		{"a verb shares the object of a participle", "मैंने किताब खरीदकर पढ़ी", "મેં પુસ્તક ખરીદીને વાંચ્યું"},
 		{"a governed dative is not the subject of an obligation", "बहन को बुलाना पड़ेगा", "બહેનને બોલાવવી પડશે"},
+		{"a duration is not an object", "हमें आधा घंटा बैठना है", "અમારે અડધો કલાક બેસવું છે"},
 	})
 }
 
@@ -89,6 +91,7 @@ func TestAmbiguousWords(t *testing.T) {
 		{"an adverb before a genitive is a noun phrase", "अगले महीने की फ़ीस", "આવતા મહિનાની ફી"},
 		{"an infinitive precedes a verb of motion", "मैं सोने जाती हूँ", "હું સૂવા જાઉં છું"},
 		{"a noun cannot precede an auxiliary", "બોલી શકતી નથી", "नहीं बोल सकती"},
+		{"an agent is a name rather than a common noun", "दीपक ने पत्र लिखा", "દીપકે પત્ર લખ્યો"},
 	})
 }
 

@@ -147,7 +147,8 @@ func (parsed *sentence) mapAgreement(source morphology.Agreement) morphology.Agr
 	resolved := resolve(source)
 	gender, rest := resolved.Project(morphology.Gender), resolved.Project(morphology.Number)&resolved.Project(morphology.Person)
 	switch {
-	case parsed.from == indic.Hindi && resolved.Requires(morphology.Masculine&morphology.Singular&morphology.ThirdPerson):
+	case parsed.from == indic.Hindi && resolved.Requires(morphology.Masculine&morphology.Singular&morphology.ThirdPerson),
+		parsed.from == indic.Hindi && resolved.Requires(morphology.Feminine&morphology.Plural) && !resolved.Allows(morphology.ThirdPerson):
 		gender = morphology.Neuter
 	case parsed.from == indic.Gujarati && gender == morphology.Neuter:
 		gender = morphology.Masculine

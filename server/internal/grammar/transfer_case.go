@@ -141,7 +141,7 @@ func (parsed *sentence) findAntecedent(current *clause) *morphology.Lexeme {
 		gujarati = parsed.target
 	}
 	subject := current.subject
-	if subject == nil || !subject.isAnimate() {
+	if subject == nil || !subject.isAnimate() && subject.Source != unknownLexeme {
 		subject = current.findFirst(func(candidate *unit) bool {
 			return candidate.isParticipant() && candidate.getSourcePostposition().isCase(morphology.DativeCase)
 		})

@@ -106,6 +106,10 @@ func (current *unit) isFiniteVerb() bool {
 	return current.tense != nil && current.tense.tags&nonfiniteTag == 0
 }
 
+func (current *unit) isBareImperative() bool {
+	return current.hasConstruction(imperativeTag) && current.agreement.Requires(morphology.Singular) && current.end == current.start+1
+}
+
 func (current *unit) isIntransitiveGerund() bool {
 	return current.hasConstruction(nonfiniteTag) && !current.Target.HasTag(morphology.ErgativeTag)
 }
