@@ -1,6 +1,8 @@
 package builtin
 
 import (
+	"slices"
+
 	"mitthu/server/internal/cognate"
 	"mitthu/server/internal/indic"
 	"mitthu/server/internal/ngram"
@@ -13,6 +15,9 @@ const (
 	rareInverseCount = 0.45
 	spellingCount    = 8
 )
+
+// nameEndings are the case suffixes that many given names end in: ઝરીના, ઈશાની.
+var nameEndings = []string{"ના", "ની"}
 
 // addStatisticalCandidates adds phrase pairs and cognates. Every morph gets a candidate of its own,
 // so the lattice always has a path.
@@ -42,25 +47,26 @@ func (lattice *lattice) addRareMorph(start int) {
 		lattice.addCandidate(start, start+1, sentence.ids[start:start+1], &candidate{})
 		return
 	}
-	lattice.addCognates(start, start+1, indic.FoldWord(morph.Text))
+	lattice.addCognates(start, start+1, indic.FoldWord(morph.Text), cognateFeature)
 	// The ending of a rare word may only look like a case suffix.
 	if end := sentence.morphOffsets[morph.WordIndex+1]; end > start+1 {
-		lattice.addCognates(start, end, sentence.foldedWords[morph.WordIndex])
+		feature := unsplitCognateFeature
+		if slices.Contains(nameEndings, sentence.morphs[start+1].Text) {
+			feature = cognateFeature
+		}
+		lattice.addCognates(start, end, sentence.foldedWords[morph.WordIndex], feature)
 	}
 }
 
 // addCognates adds the best respelling of word, and the other respellings that are target words.
-func (lattice *lattice) addCognates(start, end int, word string) {
+func (lattice *lattice) addCognates(start, end int, word string, feature int) {
 	spellings := lattice.source.Cognates.ListSpellings(word, spellingCount)
 	if len(spellings) == 0 {
 		spellings = []cognate.Spelling{{Text: indic.Transliterate(word, lattice.from.Other())}}
 	}
 	for rank, spelling := range spellings {
-		respelled := candidate{features: Vector{
-			cognateFeature:            1,
-			unsplitCognateFeature:     float32(end - start - 1),
-			cognateProbabilityFeature: spelling.LogProbability,
-		}}
+		respelled := candidate{features: Vector{cognateProbabilityFeature: spelling.LogProbability}}
+		respelled.features[feature] = 1
 		id := lattice.target.Vocabulary.FindID(spelling.Text)
 		if id == ngram.Unknown {
 			respelled.words = []string{spelling.Text}

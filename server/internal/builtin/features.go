@@ -13,7 +13,7 @@ const (
 	characterCountFeature
 	unknownTargetFeature      // Target words outside the vocabulary
 	cognateFeature            // Respelled source words
-	unsplitCognateFeature     // Respelled words whose ending looks like a case suffix
+	unsplitCognateFeature     // Words respelled together with a probable case suffix
 	cognateProbabilityFeature // cognate.Spelling.LogProbability
 	unattestedFeature         // Grammar candidates that no statistical options produce
 	unattestedLengthFeature   // Target morphs of those candidates

@@ -14,7 +14,7 @@ import (
 
 // These limits are just below the current scores, by source language. Raise them as the scores rise.
 var (
-	minEverydayChrF = map[indic.Language]float64{indic.Hindi: 90, indic.Gujarati: 90}
+	minEverydayChrF = map[indic.Language]float64{indic.Hindi: 91, indic.Gujarati: 92}
 	minWordAccuracy = map[indic.Language]float64{indic.Hindi: 95, indic.Gujarati: 95}
 )
 

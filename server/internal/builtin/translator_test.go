@@ -59,6 +59,7 @@ func TestOutputHasProperty(t *testing.T) {
 		"suffix detaches from a number":        {"તે 2020માં આવ્યો.", `HI 2020 में HI।`},
 		"suffix of a Latin word is no pronoun": {"Googleએ નવો ફોન બનાવ્યો", `Google ने HI`},
 		"mother is not a detached locative":    {"રમેશની મા બીમાર છે", `HI माँ HI`},
+		"name ending is not a genitive":        {"મારું નામ ફ્લોરેન્ટિના છે", `मेरा नाम \S+ना है`},
 		"unknown name is respelled":            {"ज़ोरावरसिंह", `[ઝજ]ોરાવરસિંહ`},
 		"output has standard spelling":         {"પાંચ છોકરીઓ", "पाँच लड\u093Cकियाँ"},
 	} {
