@@ -83,7 +83,8 @@ func (current *clause) assignRoles(previousSubject *unit) {
 	verb := current.verb
 	current.subject = current.findMarkedSubject()
 	agreesWithObject := current.subject != nil || verb.hasMarkedSubject(verb.Source)
-	isComplementSubject := verb.Source.HasGender() && !verb.Source.HasTag(morphology.ErgativeTag) && verb.agreement.Allows(verb.Source.Agreement)
+	isComplementSubject := verb.Source.HasGender() && verb.agreement.Allows(verb.Source.Agreement) &&
+		!verb.Source.HasTag(morphology.ErgativeTag) && !verb.Target.HasTag(morphology.ErgativeTag)
 	switch {
 	case current.subject != nil:
 	case agreesWithObject, isComplementSubject:

@@ -36,10 +36,13 @@ var partOfSpeechScores = map[morphology.PartOfSpeech]int{
 	morphology.Adjective: 2, morphology.Name: 1,
 }
 
+// nameNouns are the words that introduce a personal name.
+var nameNouns = []string{"नाम", "નામ"}
+
 func (parsed *sentence) scoreVerb(match *unit) int {
 	score := 0
 	switch {
-	case len(match.getContext()) > 0:
+	case slices.ContainsFunc(match.getContext(), func(cue string) bool { return !strings.HasPrefix(cue, vetoMark) }):
 		return contextualScore
 	case !match.isFiniteVerb():
 		score = gerundWordScore * (len(match.tense.source.slots) - 1)
@@ -62,6 +65,10 @@ func (parsed *sentence) scoreVerb(match *unit) int {
 		parsed.hasInOpenClause(isAgent) && !parsed.hasInOpenClause(isErgative)
 	if lacksErgative {
 		score--
+	}
+	// In उसने इनाम जीता, जीता cannot be the imperfective of जीना.
+	if parsed.from == indic.Hindi && match.isFiniteVerb() && !match.hasConstruction(perfectiveTag) && parsed.hasInOpenClause(isErgative) {
+		score -= preferenceScore
 	}
 	if match.Source.Complement == nil && !parsed.hasReadingTag(match.start+1, morphology.AuxiliaryTag) && parsed.isNominalHomograph(match) {
 		score += unlikelyScore
@@ -110,8 +117,8 @@ func (parsed *sentence) isNounLikelier(noun *morphology.Reading, verb *unit) boo
 	case verb.hasConstruction(obligationTag) && verb.auxiliaries == nil && verb.hasTag(morphology.ErgativeTag):
 		// मुझे खाना चाहिए
 		return previous == nil || previous.getSourcePostposition().isCase(morphology.DativeCase)
-	case verb.agreement.Requires(morphology.Feminine) && verb.auxiliaries == nil && verb.end <= verb.start+2:
-		// મારી પાસે ચોપડી છે
+	case verb.agreement.Requires(morphology.Feminine) && verb.auxiliaries == nil && (verb.end <= verb.start+2 || verb.hasConstruction(perfectiveTag)):
+		// મારી પાસે ચોપડી છે, मेरे पास गाड़ी नहीं है
 		return !parsed.hasInOpenClause(isAgent)
 	}
 	// बस आ गई, अच्छा गाना है
@@ -186,7 +193,7 @@ func (parsed *sentence) scoreWord(match *unit) int {
 // of the same spelling: दीपक ने कहा, आशा कल आई, but not आशा है.
 func (parsed *sentence) isNamePosition(match *unit) bool {
 	isInitialAgent := match.start == 0 && isAgent(match) && !parsed.isPunctuation(match.end)
-	return isErgative(match) || isInitialAgent && parsed.findReading(match.end, morphology.Verb) == nil
+	return isErgative(match) || slices.Contains(nameNouns, parsed.getWord(match.start-1)) || isInitialAgent && parsed.findReading(match.end, morphology.Verb) == nil
 }
 
 func (parsed *sentence) scoreNumeral(match *unit) int {

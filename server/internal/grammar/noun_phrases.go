@@ -18,6 +18,8 @@ func (parsed *sentence) parseNounPhrases(current *clause) {
 	}
 	for index := range current.units {
 		parsed.resolveDemonstrative(current, index)
+	}
+	for index := range current.units {
 		modifier := &current.units[index]
 		if !modifier.isModifier() || modifier.controller != nil || modifier.hasTag(morphology.AdverbialTag) {
 			continue

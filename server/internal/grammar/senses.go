@@ -10,11 +10,11 @@ import (
 // maxCueDistance is the largest distance, in units, at which a context cue counts.
 const maxCueDistance = 8
 
+// vetoMark negates a context cue.
+const vetoMark = "!"
+
 // vetoedProximity marks an option that a negated cue excludes.
 const vetoedProximity = -1
-
-// vetoPenalty keeps the selection model from choosing a vetoed sense.
-const vetoPenalty = 20
 
 // selectSenses chooses each unit's construction and lexicon sense. By default, the nearest context cue decides.
 func (parsed *sentence) selectSenses() {
@@ -40,18 +40,20 @@ func (parsed *sentence) selectSense(index int) {
 		}
 	}
 	options, defaultIndex, bestProximity := parsed.options[:0], 0, 0
+	senseIndexes := make([]int, 0, len(current.headword.Senses))
 	for senseIndex, sense := range current.headword.Senses {
 		proximity := parsed.measureCueProximity(index, sense.Context)
-		options = append(options, option{label: sense.Source.ID.Combine(sense.Target.ID), end: current.end})
-		if proximity == vetoedProximity {
-			options[senseIndex].penalty = vetoPenalty
+		if proximity == vetoedProximity && senseIndex > 0 {
+			continue
 		}
 		if proximity > bestProximity {
-			defaultIndex, bestProximity = senseIndex, proximity
+			defaultIndex, bestProximity = len(options), proximity
 		}
+		options = append(options, option{label: sense.Source.ID.Combine(sense.Target.ID), end: current.end})
+		senseIndexes = append(senseIndexes, senseIndex)
 	}
 	parsed.options = options
-	current.Sense = current.headword.Senses[parsed.chooseForUnit(index, options, defaultIndex)]
+	current.Sense = current.headword.Senses[senseIndexes[parsed.chooseForUnit(index, options, defaultIndex)]]
 	if current.isNoun() && !current.agreement.Allows(current.Source.Agreement) {
 		current.agreement = current.Source.Agreement
 	}
@@ -92,7 +94,7 @@ func (parsed *sentence) measureCueProximity(index int, cues []string) int {
 	clauseStart, clauseEnd := parsed.findCueRange(index)
 	proximity := 0
 	for _, cue := range cues {
-		cue, isVeto := strings.CutPrefix(cue, "!")
+		cue, isVeto := strings.CutPrefix(cue, vetoMark)
 		start, end, bonus := clauseStart, clauseEnd, 0
 		if position := strings.IndexByte("<=>", cue[0]); position >= 0 {
 			cue, start, end, bonus = cue[1:], max(0, index+position-1), min(len(parsed.units), index+position), 1

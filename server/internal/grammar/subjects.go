@@ -65,7 +65,8 @@ const (
 
 func (current *clause) findNominativeSubject(previousSubject *unit) {
 	verb, bestScore := current.verb, impossibleSubjectScore
-	if previousSubject != nil && !verb.hasConstruction(imperativeTag) && verb.agreement.Allows(ignoreCase(previousSubject.agreement)&morphology.Direct) {
+	isImpersonal := previousSubject != nil && previousSubject.isParticipant() && verb.agreement.Requires(morphology.Neuter&morphology.Singular)
+	if previousSubject != nil && !isImpersonal && !verb.hasConstruction(imperativeTag) && verb.agreement.Allows(ignoreCase(previousSubject.agreement)&morphology.Direct) {
 		current.subject, bestScore = previousSubject, inheritedSubjectScore
 		if verb.Source.HasTag(morphology.ErgativeTag|morphology.MotionTag) && previousSubject.isAnimate() {
 			bestScore = inheritedAgentScore

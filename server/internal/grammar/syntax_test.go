@@ -29,6 +29,7 @@ func TestNounPhraseAgreement(t *testing.T) {
 		{"a genitive agrees with the noun of a multi-word verb", "मेरा इंतज़ार कीजिए", "મારી રાહ જુઓ"},
 		{"a pronoun before a marked noun is the subject", "તે શાળામાં ભણે છે", "वह स्कूल में पढ़ता है"},
 		{"a pronoun before a marked noun is a determiner in a command", "તે છોકરાને બોલાવો", "उस लड़के को बुलाइए"},
+		{"a possessive reaches past a demonstrative", "मेरी यह किताब लाओ", "મારું આ પુસ્તક લાવો"},
 	})
 }
 
@@ -92,6 +93,7 @@ func TestAmbiguousWords(t *testing.T) {
 		{"an infinitive precedes a verb of motion", "मैं सोने जाती हूँ", "હું સૂવા જાઉં છું"},
 		{"a noun cannot precede an auxiliary", "બોલી શકતી નથી", "नहीं बोल सकती"},
 		{"an agent is a name rather than a common noun", "दीपक ने पत्र लिखा", "દીપકે પત્ર લખ્યો"},
+		{"an ergative subject selects the perfective", "लड़के ने इनाम जीता", "છોકરો ઇનામ જીત્યો"},
 	})
 }
 
