@@ -67,7 +67,7 @@ func (parsed *sentence) findOmittedObject(current *clause) *unit {
 		!verb.hasTag(morphology.DitransitiveTag) && current.findMarkedDirectObject() == nil
 	// Indefinite objects such as कुछ and क्या are adverbs in the lexicon.
 	hasAdverb := current.findFirst(func(candidate *unit) bool { return candidate.is(morphology.Adverb) }) != nil
-	if !needsObject || hasAdverb || len(parsed.clauses) == 0 || verb.end+1 < len(parsed.words) {
+	if !needsObject || hasAdverb || len(parsed.clauses) == 0 || verb.end <= parsed.findLastWordIndex() {
 		return nil
 	}
 	previous := &parsed.clauses[len(parsed.clauses)-1]
@@ -117,6 +117,7 @@ func (current *clause) findObject(verbIndex int) *unit {
 			return measure
 		case candidate == current.subject || !candidate.isUnmarkedArgument():
 		case candidate.hasTag(morphology.PlaceTag) && (verb.hasTag(morphology.MotionTag) || verb == current.verb && current.findMarkedDirectObject() != nil):
+		case isSubjectComplement(candidate, verb):
 		case !candidate.hasTag(morphology.TimeTag | morphology.UnitTag):
 			return candidate
 		case measure == nil && !isDuration(candidate, verb) && verb.agreement.Allows(candidate.agreement&morphology.Direct):
@@ -124,6 +125,12 @@ func (current *clause) findObject(verbIndex int) *unit {
 		}
 	}
 	return measure
+}
+
+// isSubjectComplement reports whether candidate is a person that the subject is to become: मुझे डॉक्टर बनना है.
+func isSubjectComplement(candidate, verb *unit) bool {
+	return candidate.hasTag(morphology.PersonTag) && verb.hasConstruction(obligationTag|experiencerTag) &&
+		verb.headword != nil && !verb.Target.HasTag(morphology.ErgativeTag|morphology.MotionTag)
 }
 
 // isDuration reports whether candidate is a noun of time with an intransitive verb: आधा घंटा रुकना है.

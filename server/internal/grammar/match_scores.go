@@ -55,6 +55,9 @@ func (parsed *sentence) scoreVerb(match *unit) int {
 	case match.isBareImperative() && parsed.isClauseBoundary(match.end):
 		// The bare stem is often spelled like a noun or particle.
 		score = preferenceScore
+		if match.start == parsed.findLastWordIndex() && parsed.hasInOpenClause((*unit).isUnmarkedArgument) && !parsed.getLastUnit().isConnective() {
+			score++
+		}
 	case parsed.isClauseBoundary(match.end), match.headword == nil && parsed.findReading(match.end, morphology.Verb) == nil:
 		score = finalVerbScore
 	default:
@@ -181,6 +184,11 @@ func (parsed *sentence) scoreWord(match *unit) int {
 	case morphology.Noun:
 		if previous != nil && previous.isModifier() && previous.getModifierAgreement().Allows(match.agreement) {
 			score += preferenceScore
+		}
+		// After a modifier in the direct case, સાથે is an adverb: મારો ભાઈ સાથે આવશે.
+		if match.postpositions != nil && previous != nil && previous.isGenitive() && previous.getModifierAgreement().Requires(morphology.Direct) &&
+			previous.getModifierAgreement().Allows(match.Source.Agreement) {
+			score -= wordScore
 		}
 		if match.postpositions == nil && !match.agreement.Allows(morphology.Singular) {
 			score -= preferenceScore - 1

@@ -3,6 +3,7 @@ package grammar
 import (
 	"slices"
 
+	"mitthu/server/internal/indic"
 	"mitthu/server/internal/morphology"
 )
 
@@ -110,6 +111,13 @@ func (parsed *sentence) matchTenses(cursor verbCursor, paradigm morphology.Parad
 		if next.headword != nil {
 			match.Sense = next.headword.Senses[0]
 		}
+		// In પાછી આવીશ, only the complement shows the subject's gender.
+		if match.hasTag(morphology.AdjectiveTag) && !match.hasTag(morphology.ErgativeTag) {
+			complement := match.Source.Complement.FindAgreement(parsed.words[match.start], morphology.Base)
+			if complement != 0 && complement.Requires(morphology.Feminine) {
+				match.formAgreement = match.formAgreement.Narrow(morphology.Feminine)
+			}
+		}
 		parsed.addMatch(match)
 	}
 }
@@ -172,9 +180,14 @@ func (parsed *sentence) consumeTrailingNegator(cursor *verbCursor) {
 }
 
 func (parsed *sentence) allowsPosition(tense *construction, end int, agreement morphology.Agreement) bool {
+	isConjoined := parsed.hasReadingTag(end, morphology.CoordinatingTag)
 	switch {
 	case tense.tags&finalTag != 0:
-		return parsed.isClauseBoundary(end)
+		// In पढ़ना और घूमना पसंद है, पढ़ना is a gerund and not a command.
+		return parsed.isClauseBoundary(end) && (!isConjoined || !parsed.endsInCopula())
+	case tense.tags&attributiveTag != 0 && isConjoined && parsed.from == indic.Gujarati:
+		// વાંચવાનો અને ફરવાનો શોખ
+		return parsed.findReading(end+1, morphology.Verb) != nil && parsed.isNounPhraseStart(end+2, agreement)
 	case tense.tags&medialTag != 0:
 		return !parsed.isClauseBoundary(end)
 	case tense.tags&attributiveTag != 0:

@@ -153,6 +153,19 @@ func (parsed *sentence) isCopula(index int) bool {
 	})
 }
 
+func (parsed *sentence) endsInCopula() bool {
+	return parsed.isCopula(parsed.findLastWordIndex())
+}
+
+// findLastWordIndex returns the index of the last token that is not the sentence's final punctuation.
+func (parsed *sentence) findLastWordIndex() int {
+	last := len(parsed.words) - 1
+	if parsed.isPunctuation(last) {
+		return last - 1
+	}
+	return last
+}
+
 // isTimeNoun reports whether the word at index, with or without a case suffix, is a noun of time.
 func (parsed *sentence) isTimeNoun(index int) bool {
 	return slices.ContainsFunc(findStemReadings(parsed.source, parsed.getWord(index)), func(reading morphology.Reading) bool {

@@ -119,8 +119,8 @@ func (current *clause) scoreSubject(index int) int {
 func scoreDisagreeingSubject(candidate, verb *unit) int {
 	const complementTags = morphology.ErgativeTag | morphology.MotionTag
 	takesComplement := verb.Source.HasTag(complementTags) || verb.Target.HasTag(complementTags) || verb.Source.HasGender()
-	if takesComplement || !verb.agreement.Allows(morphology.ThirdPerson) || !candidate.is(morphology.Noun) ||
-		candidate.hasTag(morphology.TimeTag|morphology.UnitTag|morphology.PlaceTag) {
+	if takesComplement || !verb.agreement.Allows(morphology.ThirdPerson&candidate.agreement.Project(morphology.Number)) ||
+		!candidate.is(morphology.Noun) || candidate.hasTag(morphology.TimeTag|morphology.UnitTag|morphology.PlaceTag) {
 		return impossibleSubjectScore
 	}
 	return disagreeingNounScore

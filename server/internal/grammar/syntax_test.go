@@ -53,6 +53,9 @@ func TestVerbAgreement(t *testing.T) {
 		{"an adverb before a gerund ignores the main verb", "देर से आने की आदत है", "મોડા આવવાની આદત છે"},
 		{"the condition of a command addresses the listener", "પહોંચે તો કહેજે", "पहुँचो तो कहना"},
 		{"an omitted female listener is plural", "कहाँ जाती हो", "ક્યાં જાઓ છો"},
+		{"a predicate noun takes the number of the target pronoun", "તું મારો દીકરો છે", "तुम मेरे बेटे हो"},
+		{"the complement of a verb supplies the gender", "હું પાછી આવીશ", "मैं वापस आऊँगी"},
+		{"an infinitive ignores a subject complement", "मुझे डॉक्टर बनना है", "મારે ડૉક્ટર બનવું છે"},
 	})
 }
 
@@ -94,6 +97,10 @@ func TestAmbiguousWords(t *testing.T) {
 		{"a noun cannot precede an auxiliary", "બોલી શકતી નથી", "नहीं बोल सकती"},
 		{"an agent is a name rather than a common noun", "दीपक ने पत्र लिखा", "દીપકે પત્ર લખ્યો"},
 		{"an ergative subject selects the perfective", "लड़के ने इनाम जीता", "છોકરો ઇનામ જીત્યો"},
+		{"conjoined infinitives are not commands", "मुझे लिखना और घूमना पसंद है", "મને લખવું અને ફરવું ગમે છે"},
+		{"conjoined gerunds share their head", "લખવાનો અને ફરવાનો શોખ", "लिखने का और घूमने का शौक"},
+		{"a final stem after an object is a command", "મારો હાથ છોડ", "मेरा हाथ छोड़ो"},
+		{"a postposition can be an adverb", "મારો ભાઈ સાથે આવશે", "मेरा भाई साथ आएगा"},
 	})
 }
 

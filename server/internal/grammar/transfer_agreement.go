@@ -9,6 +9,7 @@ import (
 func (parsed *sentence) transferAgreement() {
 	for index := range parsed.clauses {
 		parsed.transferControllers(&parsed.clauses[index])
+		parsed.clauses[index].transferPredicateNumber()
 		parsed.transferDependents(&parsed.clauses[index])
 	}
 }
@@ -25,6 +26,20 @@ func (parsed *sentence) transferControllers(current *clause) {
 		case head.tense != nil:
 			head.targetConcord = parsed.mapAgreement(morphology.AnyAgreement)
 		}
+	}
+}
+
+// transferPredicateNumber gives a masculine predicate noun the number of a pronoun subject whose number
+// changes in translation: તું મારો મિત્ર છે, तुम मेरे दोस्त हो.
+func (current *clause) transferPredicateNumber() {
+	subject, predicate := current.subject, current.object
+	if subject == nil || predicate == nil || !subject.isParticipant() || !current.verb.hasConstruction(copulaTag) {
+		return
+	}
+	number := subject.targetConcord.Project(morphology.Number)
+	if !subject.Source.Agreement.Allows(number) && predicate.is(morphology.Noun) && predicate.isAnimate() && predicate.targetConcord.Requires(morphology.Masculine) {
+		predicate.targetForm = number & morphology.Direct
+		predicate.targetConcord = predicate.targetForm & morphology.Masculine & morphology.ThirdPerson
 	}
 }
 
