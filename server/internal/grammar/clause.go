@@ -150,7 +150,8 @@ func (current *clause) linkPredicates(previousSubject *unit) {
 			predicate.controller = current.findObject(index)
 			continue
 		}
-		if !predicate.isModifier() {
+		isGerundSubject := predicate.isGenitive() && index+1 < len(current.units) && current.units[index+1].isIntransitiveGerund()
+		if !predicate.isModifier() || isGerundSubject {
 			continue
 		}
 		controller := current.subject

@@ -212,11 +212,17 @@ func (parsed *sentence) scoreNumeral(match *unit) int {
 	case isInSequence && isUnhyphenatedRange:
 		// एक दो तीन
 		return unlikelyScore
-	case !isInSequence && previous != nil && previous.isModifier() && !parsed.isNounPhraseStart(match.end, match.agreement):
+	case !isInSequence && parsed.isModifiedNoun(match.start) && !parsed.isNounPhraseStart(match.end, match.agreement):
 		// ઘણી બસો છે
 		return -preferenceScore
 	}
 	return 0
+}
+
+// isModifiedNoun reports whether the word at index can be a noun that the last unit modifies.
+func (parsed *sentence) isModifiedNoun(index int) bool {
+	previous, noun := parsed.getLastUnit(), parsed.findReading(index, morphology.Noun)
+	return noun != nil && previous != nil && previous.isModifier() && previous.getModifierAgreement().Allows(noun.Agreement)
 }
 
 // lacksConjunct reports whether previous and the word at next cannot be the two sides of "and".

@@ -62,7 +62,7 @@ func (parsed *sentence) addWordMatch(start, end int, reading morphology.Reading,
 	match.formAgreement = reading.Agreement.Narrow(reading.FormAgreement)
 	isFusedCase := reading.Category != morphology.Base && reading.Category != morphology.ObliqueStem
 	switch {
-	case match.is(morphology.Verb), match.hasTag(morphology.QuestionTag):
+	case match.is(morphology.Verb), match.is(morphology.Particle) && match.hasTag(morphology.QuestionTag):
 		return
 	case isFusedCase && suffix != "":
 		// ખૂણેથી has a second suffix after the locative.

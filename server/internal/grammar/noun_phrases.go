@@ -165,6 +165,7 @@ func (parsed *sentence) resolveDemonstrative(current *clause, index int) {
 	if predicate := current.findPredicateNoun(index); predicate != nil && (head == nil || head.isGenitive() && !current.hasAdjunct() || pronoun.isAnimate() && predicate.isAnimate()) {
 		head = predicate
 	} else if head == nil || !head.is(morphology.Noun) || current.units[index+1].is(morphology.Pronoun) ||
+		current.units[index+1].hasTag(morphology.QuestionTag) ||
 		!parsed.decide(current.offset+index, determinerLabel, !pronoun.isAnimate() || current.hasOtherSubject(pronoun, head)) {
 		return
 	}

@@ -42,6 +42,9 @@ func (parsed *sentence) frontQuestionParticle() {
 		first--
 	}
 	verb.end++
+	for index := range verb.alternatives {
+		verb.alternatives[index].end = verb.end
+	}
 	parsed.units[first].questionParticle = particle.Senses[0].Target
 }
 

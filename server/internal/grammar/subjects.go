@@ -44,9 +44,9 @@ func (current *clause) findMarkedSubject() *unit {
 }
 
 // isGovernedNoun reports whether candidate, which must have a postposition, is a noun with the marker
-// that verb requires on its object: डॉक्टर को बुलाना होगा.
+// that a transitive verb requires on its object: डॉक्टर को बुलाना होगा.
 func isGovernedNoun(candidate, verb *unit) bool {
-	return candidate.isNoun() && candidate.getSourcePostposition().name == verb.Source.ObjectMarker
+	return verb.Source.HasTag(morphology.ErgativeTag) && candidate.isNoun() && candidate.getSourcePostposition().name == verb.Source.ObjectMarker
 }
 
 // The terms of a subject candidate's score. The first of equal candidates wins.

@@ -30,6 +30,8 @@ func TestNounPhraseAgreement(t *testing.T) {
 		{"a pronoun before a marked noun is the subject", "તે શાળામાં ભણે છે", "वह स्कूल में पढ़ता है"},
 		{"a pronoun before a marked noun is a determiner in a command", "તે છોકરાને બોલાવો", "उस लड़के को बुलाइए"},
 		{"a possessive reaches past a demonstrative", "मेरी यह किताब लाओ", "મારું આ પુસ્તક લાવો"},
+		{"a pronoun before an interrogative is no determiner", "આ કયા તેલમાં બનાવ્યું", "यह किस तेल में बनाया"},
+		{"a Hindi adjective has no feminine plural ending", "નવી ચોપડીઓ", "नई किताबें"},
 	})
 }
 
@@ -119,5 +121,6 @@ func TestQuestionParticles(t *testing.T) {
 		{"a final Hindi particle moves to the front", "आप आएँगे क्या?", "શું તમે આવશો?"},
 		{"a final Gujarati particle moves to the front", "તમે આવશો ખરા?", "क्या आप आएँगे?"},
 		{"the particle follows a vocative", "भाई, दूध है क्या?", "ભાઈ, શું દૂધ છે?"},
+		{"the particle precedes a demonstrative", "આ દુકાનમાં દૂધ છે ખરું?", "क्या इस दुकान में दूध है?"},
 	})
 }

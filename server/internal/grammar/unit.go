@@ -157,5 +157,5 @@ func (current *unit) swapReading(index int) {
 	alternatives := current.alternatives
 	current.alternatives = nil
 	*current, alternatives[index] = alternatives[index], *current
-	current.alternatives = alternatives
+	current.alternatives, current.questionParticle = alternatives, alternatives[index].questionParticle
 }

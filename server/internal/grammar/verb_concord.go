@@ -23,7 +23,7 @@ func (parsed *sentence) findVerbConcord(current *clause) morphology.Agreement {
 		return verb.targetConcord
 	case current.object != nil && (agreesWithObject || verb.hasMarkedSubject(verb.Source)):
 		return ignoreCase(current.object.targetConcord) & morphology.Direct
-	case agreesWithObject && parsed.from == indic.Hindi && markedObject != nil && verb.Target.HasTag(morphology.ErgativeTag):
+	case agreesWithObject && parsed.from == indic.Hindi && markedObject != nil && (verb.isTransitive(verb.Target) || verb.Target.HasTag(morphology.ErgativeTag)):
 		concord := markedObject.targetConcord
 		return concord.Project(morphology.Gender) & concord.Project(morphology.Number) & morphology.ThirdPerson & morphology.Direct
 	case agreesWithObject && parsed.from == indic.Hindi && verb.hasConstruction(perfectiveTag):

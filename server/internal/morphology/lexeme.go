@@ -54,7 +54,7 @@ const (
 	DitransitiveTag                  // A verb whose dative argument is a recipient, never its direct object.
 	HeadTag                          // A noun that is usually the last part of a compound: नंबर, कार्ड.
 	AdverbialTag                     // An adverb that contains a case ending, and so takes no postposition.
-	QuestionTag                      // A particle that follows the verb of a yes-or-no question.
+	QuestionTag                      // An interrogative determiner, or a particle that ends a yes-or-no question.
 	ProhibitiveTag                   // A negator that occurs only in commands.
 	AuxiliaryTag                     // A verb that is never the main verb.
 	StandaloneTag                    // Applies only as a whole clause.
