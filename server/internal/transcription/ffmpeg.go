@@ -12,20 +12,29 @@ import (
 	"golang.org/x/sync/semaphore"
 )
 
-var ffmpegArguments = []string{
-	"-loglevel", "quiet",
-	// With these allowlists, an uploaded playlist can open no file or URL.
-	"-protocol_whitelist", "async,pipe",
-	"-format_whitelist", "mov,matroska",
-	"-codec_whitelist", "aac,opus",
-	// An m4a file has its index at the end. The async protocol buffers the pipe in memory,
-	// so that ffmpeg can seek back to the samples.
-	"-i", "async:pipe:0",
-	// One second more than the limit shows that a recording exceeds it, and bounds the output.
-	"-t", fmt.Sprint((MaxDuration + time.Second).Seconds()),
-	"-ac", "1", "-ar", fmt.Sprint(SampleRate), "-f", "s16le",
-	"-flush_packets", "0", // The default is one write for each packet.
-	"pipe:1",
+// webMSignature is the ID of the EBML header, which starts every WebM file.
+var webMSignature = []byte{0x1A, 0x45, 0xDF, 0xA3}
+
+func listFFmpegArguments(recording []byte) []string {
+	// An m4a file has its index at the end. The async protocol buffers the pipe in memory, so that
+	// ffmpeg can seek back to the samples. WebM needs no seek, and async intermittently loses parts of it.
+	input := "async:pipe:0"
+	if bytes.HasPrefix(recording, webMSignature) {
+		input = "pipe:0"
+	}
+	return []string{
+		"-loglevel", "quiet",
+		// With these allowlists, an uploaded playlist can open no file or URL.
+		"-protocol_whitelist", "async,pipe",
+		"-format_whitelist", "mov,matroska",
+		"-codec_whitelist", "aac,opus",
+		"-i", input,
+		// One second more than the limit shows that a recording exceeds it, and bounds the output.
+		"-t", fmt.Sprint((MaxDuration + time.Second).Seconds()),
+		"-ac", "1", "-ar", fmt.Sprint(SampleRate), "-f", "s16le",
+		"-flush_packets", "0", // The default is one write for each packet.
+		"pipe:1",
+	}
 }
 
 // FFmpegDecoder decodes recordings through pipes, so that audio never reaches the disk.
@@ -52,7 +61,7 @@ func (d *FFmpegDecoder) Decode(ctx context.Context, recording []byte) (PCM, erro
 	defer d.semaphore.Release(1)
 
 	var output bytes.Buffer
-	command := exec.CommandContext(ctx, d.executablePath, ffmpegArguments...)
+	command := exec.CommandContext(ctx, d.executablePath, listFFmpegArguments(recording)...)
 	command.Stdin, command.Stdout = bytes.NewReader(recording), &output
 	err := command.Run()
 

@@ -44,6 +44,12 @@ func TestDecodeReturnsWholeRecording(t *testing.T) {
 	}
 }
 
+func TestWebMIsReadWithoutAsyncProtocol(t *testing.T) {
+	recording := audiotest.GenerateRecording(t, audiotest.Tone, time.Second, audiotest.WebM)
+
+	assert.Contains(t, listFFmpegArguments(recording), "pipe:0")
+}
+
 func TestDecodeReturnsWholeM4AOfMaximumSize(t *testing.T) {
 	t.Parallel()
 	recording := audiotest.GenerateRecording(t, audiotest.Tone, time.Minute, audiotest.M4A)
