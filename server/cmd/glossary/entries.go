@@ -95,12 +95,11 @@ func validateEntry(entry glossary.Entry) error {
 	if err := cmp.Or(validateTerm(sourceTermColumn, entry.SourceTerm), validateTerm(targetTermColumn, entry.TargetTerm)); err != nil {
 		return err
 	}
-	isSourceWord := func(token indic.Token) bool { return token.IsWordOf(entry.SourceLanguage) }
-	if !slices.ContainsFunc(indic.Tokenize(entry.SourceTerm), isSourceWord) {
+	if len(indic.ListWords(entry.SourceTerm, entry.SourceLanguage)) == 0 {
 		return fmt.Errorf("%s %q is not in the script of %s %s: correct one of them",
 			sourceTermColumn, entry.SourceTerm, sourceLanguageColumn, entry.SourceLanguage)
 	}
-	if slices.ContainsFunc(indic.Tokenize(entry.TargetTerm), isSourceWord) {
+	if len(indic.ListWords(entry.TargetTerm, entry.SourceLanguage)) > 0 {
 		return fmt.Errorf("%s %q is in the script of %s, expected %s",
 			targetTermColumn, entry.TargetTerm, entry.SourceLanguage, entry.SourceLanguage.Other())
 	}

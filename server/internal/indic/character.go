@@ -13,6 +13,7 @@ const (
 	offsetLastVowelSign  = 0x4C
 	offsetVirama         = 0x4D
 	offsetDanda          = 0x64
+	offsetDigitZero      = 0x66
 	offsetLastSign       = 0x71 // Dandas, digits and abbreviation signs end here.
 )
 

@@ -135,3 +135,14 @@ func continuesToken(kind TokenKind, previous, character rune, remainder string) 
 		return characterKind == kind
 	}
 }
+
+// ListWords returns the words of text that are in the script of language.
+func ListWords(text string, language Language) []string {
+	var words []string
+	for _, token := range Tokenize(text) {
+		if token.IsWordOf(language) {
+			words = append(words, token.Text)
+		}
+	}
+	return words
+}

@@ -38,3 +38,13 @@ func convertToDevanagari(character rune) rune {
 func hasDevanagariCounterpart(character rune) bool {
 	return character < gujaratiBlockStart+offsetLastSign && unicode.Is(unicode.Gujarati, character)
 }
+
+// ConvertDigitsToASCII replaces the Devanagari and Gujarati digits of text.
+func ConvertDigitsToASCII(text string) string {
+	return strings.Map(func(character rune) rune {
+		if value := getOffset(character) - offsetDigitZero; value >= 0 && value <= 9 {
+			return '0' + value
+		}
+		return character
+	}, text)
+}

@@ -66,11 +66,9 @@ func hasFrequentStem(key string, statistics map[string]wordStatistics) bool {
 func countWords(data *Corpus, language indic.Language) map[string]wordStatistics {
 	counts, votes := map[string]float64{}, map[string]float64{}
 	addText := func(text string, count, voteCount float64) {
-		for _, token := range indic.Tokenize(text) {
-			if token.IsWordOf(language) {
-				counts[token.Text] += count
-				votes[token.Text] += voteCount
-			}
+		for _, word := range indic.ListWords(text, language) {
+			counts[word] += count
+			votes[word] += voteCount
 		}
 	}
 	for _, file := range data.textFiles[language] {

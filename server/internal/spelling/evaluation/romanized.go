@@ -19,8 +19,8 @@ func ScoreRomanized(speller *spelling.Speller, rows [][]string, language indic.L
 	var scores RomanizedScores
 	for _, row := range rows {
 		output, err := speller.ConvertRomanized(row[1], language)
-		expected := listWords(row[0], language)
-		matchCount := countCommonWords(expected, listWords(output, language))
+		expected := indic.ListWords(indic.FoldWord(row[0]), language)
+		matchCount := countCommonWords(expected, indic.ListWords(indic.FoldWord(output), language))
 		scores.CorrectWords.SuccessCount += matchCount
 		scores.CorrectWords.CaseCount += len(expected)
 		scores.CorrectRows.addCase(matchCount == len(expected))
@@ -37,16 +37,6 @@ func ScoreRefusals(speller *spelling.Speller, texts []string, language indic.Lan
 		refused.addCase(err != nil)
 	}
 	return refused
-}
-
-func listWords(text string, language indic.Language) []string {
-	var words []string
-	for _, token := range indic.Tokenize(text) {
-		if token.IsWordOf(language) {
-			words = append(words, indic.FoldWord(token.Text))
-		}
-	}
-	return words
 }
 
 // countCommonWords returns the length of the longest common subsequence.

@@ -114,11 +114,9 @@ func countWords(source wordSource, language indic.Language) (counts map[string]i
 }
 
 func listKeys(text string, language indic.Language) []string {
-	var keys []string
-	for _, token := range indic.Tokenize(text) {
-		if token.IsWordOf(language) {
-			keys = append(keys, vocabulary.MakeKey(token.Text))
-		}
+	keys := indic.ListWords(text, language)
+	for index, word := range keys {
+		keys[index] = vocabulary.MakeKey(word)
 	}
 	return keys
 }
