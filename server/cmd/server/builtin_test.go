@@ -35,6 +35,7 @@ func TestBuiltinOutputPassesScriptCheckForUnusualText(t *testing.T) {
 	for _, text := range []string{
 		"123 🙂", "કેમ છો", "ऴ", "ॐ", "ं", "ने", "क्\u200Dया हुआ?", "मुझे WhatsApp पर PDF भेजो।",
 		"देखिए: https://example.org/पानी", "चीनी में 水 लिखो", strings.Repeat("क", translation.MaxTextLength),
+		"मुझे Whats\u00ADApp पर भेजो", "\u093C\u0954",
 	} {
 		assert.Equal(t, 200, server.Send(t, apitest.NewTranslateRequest(text, "hi")).StatusCode, text)
 	}

@@ -15,9 +15,12 @@ import (
 const maxDerivationLength = 8
 
 func (lattice *lattice) addGrammarCandidates() {
-	lattice.analysis = lattice.grammar.Analyze(lattice.sentence.foldedWords, lattice.from, &latticeFallback{lattice: lattice})
+	words, ordinalStems := lattice.expandOrdinals()
+	lattice.analysis = lattice.grammar.Analyze(words, lattice.from, &latticeFallback{lattice: lattice})
 	for _, proposal := range lattice.analysis.Candidates {
-		if !lattice.sentence.isAttachedEnding(proposal.Start) {
+		if stem, isOrdinal := ordinalStems[proposal.Start]; isOrdinal {
+			lattice.addOrdinalEnding(proposal, stem)
+		} else if !lattice.sentence.isAttachedEnding(proposal.Start) {
 			lattice.addGrammarCandidate(proposal)
 		}
 	}

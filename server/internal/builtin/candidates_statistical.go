@@ -16,9 +16,6 @@ const (
 	spellingCount    = 8
 )
 
-// nameEndings are the case suffixes that many given names end in: ઝરીના, ઈશાની.
-var nameEndings = []string{"ના", "ની"}
-
 // addStatisticalCandidates adds phrase pairs and cognates. Every morph gets a candidate of its own,
 // so the lattice always has a path.
 func (lattice *lattice) addStatisticalCandidates() {

@@ -26,7 +26,7 @@ func (translator *Translator) ListHypotheses(text string, from indic.Language, w
 	direction := *translator.directions[from]
 	direction.weights = weights
 	hypotheses := []Hypothesis{{}}
-	for _, tokens := range indic.SplitSentences(indic.Tokenize(text)) {
+	for _, tokens := range splitText(text, from) {
 		continuations := direction.translateSentence(tokens, nil, countPerSentence)
 		bestPrefix := hypotheses[0]
 		for index, prefix := range hypotheses {

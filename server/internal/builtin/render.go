@@ -74,11 +74,14 @@ func (renderer *renderer) writePassThrough(wordIndex int, suffix string) {
 		renderer.text.WriteString(space)
 	}
 	renderer.text.WriteString(renderer.convertToken(wordIndex))
+	if suffix != "" && sentence.words[wordIndex].Kind == indic.Address {
+		renderer.text.WriteString(" ") // An attached suffix would become part of the link.
+	}
 	renderer.text.WriteString(suffix)
 
 	renderer.separator = sentence.spaces[wordIndex+1]
 	isLast := wordIndex+1 == len(sentence.words)
-	if suffix != "" || isLast || vocabulary.IsSuffix(sentence.ids[sentence.morphOffsets[wordIndex+1]]) {
+	if suffix != "" || isLast || vocabulary.IsSuffix(sentence.getFirstID(wordIndex+1)) {
 		renderer.separator = " "
 	}
 }
@@ -88,6 +91,9 @@ func (renderer *renderer) convertToken(wordIndex int) string {
 	case indic.Number, indic.Punctuation:
 		return indic.Transliterate(token.Text, renderer.to)
 	case indic.FullStop:
+		if renderer.sentence.isListPeriod(wordIndex) {
+			return token.Text
+		}
 		return fullStops[renderer.to]
 	default:
 		return token.Text

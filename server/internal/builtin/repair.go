@@ -1,6 +1,7 @@
 package builtin
 
 import (
+	"math"
 	"slices"
 	"strings"
 	"unicode/utf8"
@@ -40,24 +41,33 @@ type repair struct {
 	minGain    float32
 }
 
-// repairSpelling returns the sentence's text with informal spellings corrected, and whether any was.
-func (direction *direction) repairSpelling(sentence *sourceSentence) (string, bool) {
+// repairSentence returns the sentence's text with informal spellings corrected and verbatim names
+// converted, and whether it has any.
+func (direction *direction) repairSentence(sentence *sourceSentence) (string, bool) {
 	var accepted []repair
-	for index := range sentence.words {
-		best, bestGain := repair{}, float32(0)
-		for _, proposal := range direction.listRepairs(sentence, index) {
-			if gain := direction.measureGain(sentence, proposal) - proposal.minGain; gain >= bestGain {
-				best, bestGain = proposal, gain
-			}
+	for index := 0; index < len(sentence.words); index++ {
+		best, isFound := direction.findVerbatimName(sentence, index)
+		if !isFound {
+			best, isFound = direction.findBestRepair(sentence, index)
 		}
-		if best.text != "" && (len(accepted) == 0 || accepted[len(accepted)-1].end <= best.start) {
-			accepted = append(accepted, best)
+		if isFound && (len(accepted) == 0 || accepted[len(accepted)-1].end <= best.start) {
+			accepted, index = append(accepted, best), best.end-1
 		}
 	}
 	if len(accepted) == 0 {
 		return "", false
 	}
 	return applyRepairs(sentence, accepted), true
+}
+
+func (direction *direction) findBestRepair(sentence *sourceSentence, index int) (best repair, isFound bool) {
+	var bestGain float32
+	for _, proposal := range direction.listRepairs(sentence, index) {
+		if gain := direction.measureGain(sentence, proposal) - proposal.minGain; gain >= bestGain {
+			best, bestGain, isFound = proposal, gain, true
+		}
+	}
+	return best, isFound
 }
 
 func applyRepairs(sentence *sourceSentence, repairs []repair) string {
@@ -82,10 +92,7 @@ func (direction *direction) listRepairs(sentence *sourceSentence, index int) []r
 		return nil
 	}
 	if suffix, isSuffix := detachedSuffixes[word]; isSuffix {
-		if index == 0 || !canTakeSuffix(sentence.ids[sentence.morphOffsets[index]-1]) || direction.mayNegate(sentence.foldedWords[index:]) {
-			return nil
-		}
-		return []repair{{index - 1, index + 1, sentence.words[index-1].Text + suffix, minJoinGain}}
+		return direction.listSuffixRepairs(sentence, index, suffix)
 	}
 	if direction.grammar.HasWord(word, direction.from) {
 		return nil
@@ -106,13 +113,32 @@ func (direction *direction) listRepairs(sentence *sourceSentence, index int) []r
 	return repairs
 }
 
+// listSuffixRepairs proposes to attach the word at index to the previous one, as suffix.
+func (direction *direction) listSuffixRepairs(sentence *sourceSentence, index int, suffix string) []repair {
+	if index == 0 || !canTakeSuffix(sentence.ids[sentence.morphOffsets[index]-1]) || direction.mayNegate(sentence, index) {
+		return nil
+	}
+	stem := sentence.words[index-1]
+	proposal := repair{index - 1, index + 1, stem.Text + suffix, minJoinGain}
+	// The corpus itself often has "1947 ના રોજ", so the language model would keep the negator.
+	if (stem.Kind == indic.Number || stem.Kind == indic.LatinWord) && direction.grammar.IsNegation(suffix) {
+		proposal.minGain = float32(math.Inf(-1))
+	}
+	return []repair{proposal}
+}
+
 func canTakeSuffix(id vocabulary.ID) bool {
 	return !vocabulary.IsPunctuation(id) && !vocabulary.IsSuffix(id)
 }
 
-// mayNegate reports whether words[0] is a negator, unless a known word other than a verb follows it.
-func (direction *direction) mayNegate(words []string) bool {
+// mayNegate reports whether the word at index, which must be positive, is a negator, unless a known
+// word other than a verb follows it. Between two pass-through tokens it never is: "Google ના CEO".
+func (direction *direction) mayNegate(sentence *sourceSentence, index int) bool {
+	words := sentence.foldedWords[index:]
 	if !direction.grammar.IsNegation(words[0]) {
+		return false
+	}
+	if len(words) > 1 && sentence.isPassThrough(index-1) && sentence.isPassThrough(index+1) && canTakeSuffix(sentence.getFirstID(index+1)) {
 		return false
 	}
 	if len(words) < 2 || !direction.grammar.HasWord(words[1], direction.from) {

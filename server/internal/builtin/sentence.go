@@ -69,8 +69,13 @@ func compareWordIndex(morph vocabulary.Morph, wordIndex int) int {
 	return morph.WordIndex - wordIndex
 }
 
+// getFirstID returns the ID of a word's first morph.
+func (sentence *sourceSentence) getFirstID(wordIndex int) vocabulary.ID {
+	return sentence.ids[sentence.morphOffsets[wordIndex]]
+}
+
 func (sentence *sourceSentence) isPassThrough(wordIndex int) bool {
-	return vocabulary.IsPlaceholder(sentence.ids[sentence.morphOffsets[wordIndex]]) && !sentence.isGlossaryTerm[wordIndex]
+	return vocabulary.IsPlaceholder(sentence.getFirstID(wordIndex)) && !sentence.isGlossaryTerm[wordIndex]
 }
 
 // isAttachedEnding reports whether a word is the ending of a pass-through token, as in 10મા or
@@ -79,7 +84,7 @@ func (sentence *sourceSentence) isAttachedEnding(wordIndex int) bool {
 	if wordIndex == 0 || sentence.spaces[wordIndex] != "" {
 		return false
 	}
-	return sentence.words[wordIndex-1].Kind == indic.Number || vocabulary.IsSuffix(sentence.ids[sentence.morphOffsets[wordIndex]])
+	return sentence.words[wordIndex-1].Kind == indic.Number || vocabulary.IsSuffix(sentence.getFirstID(wordIndex))
 }
 
 // cleanWhitespace removes invisible characters and replaces no-break spaces.

@@ -73,7 +73,7 @@ func (translator *Translator) Translate(ctx context.Context, text string, from i
 		return "", fmt.Errorf("unsupported source language %q", from)
 	}
 	var output strings.Builder
-	for _, tokens := range indic.SplitSentences(indic.Tokenize(text)) {
+	for _, tokens := range splitText(text, from) {
 		if err := ctx.Err(); err != nil {
 			return "", err
 		}
@@ -90,7 +90,7 @@ func (direction *direction) translateSentence(tokens []indic.Token, terms *gloss
 	if !hasSourceWord && len(sentence.glossaryMatches) == 0 {
 		return []Hypothesis{{Text: renderUntranslated(tokens, to)}}
 	}
-	if text, isRepaired := direction.repairSpelling(sentence); isRepaired {
+	if text, isRepaired := direction.repairSentence(sentence); isRepaired {
 		sentence = direction.encodeSentence(indic.Tokenize(text), terms)
 	}
 

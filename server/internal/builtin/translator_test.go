@@ -49,6 +49,7 @@ func TestOutputHasProperty(t *testing.T) {
 		"abbreviation keeps its period":        {"ડૉ. શાહ ઘરે છે. તમે આવો.", `डॉ\. HI। HI।`},
 		"vertical bar ends a sentence":         {"वह घर पर है | आप आइए |", `GU\. GU\.`},
 		"only a Gujarati sentence has a danda": {"ભાવ 2.5 છે. See you.", `HI 2\.5 HI। See you\.`},
+		"Roman numeral is not a danda":         {"भाग I पढ़ो", `GU I GU`},
 		"punctuation is not added":             {"मेरे घर में,", `GU,`},
 		"full stop is not added":               {"હું ઘરે જાઉં છું", `HI`},
 		"quotes and brackets keep spacing":     {`उसने कहा, "पानी (ठंडा) लाओ!"`, `GU, "GU \(GU\) GU!"`},
@@ -60,6 +61,14 @@ func TestOutputHasProperty(t *testing.T) {
 		"suffix of a Latin word is no pronoun": {"Googleએ નવો ફોન બનાવ્યો", `Google ने HI`},
 		"mother is not a detached locative":    {"રમેશની મા બીમાર છે", `HI माँ HI`},
 		"name ending is not a genitive":        {"મારું નામ ફ્લોરેન્ટિના છે", `मेरा नाम \S+ना है`},
+		"introduced name is not a genitive":    {"મારું નામ ઈશાની છે", `मेरा नाम ईशानी है`},
+		"initials are not words":               {"એમ. કે. ગાંધી આવ્યા", `एम\. के\. HI`},
+		"dotted abbreviation is not words":     {"તે બી.એ. પાસ છે", `HI बी\.ए\. HI`},
+		"rupee abbreviation is not cotton":     {"રૂ. 500 આપો", `रु\. 500 HI`},
+		"list number keeps its period":         {"યાદી: 1. દૂધ 2. ચોખા", `HI: 1\. HI 2\. HI`},
+		"suffix does not extend a URL":         {"https://example.org/a में देखो", `https://example\.org/a GU`},
+		"ordinal agrees with its noun":         {"मैं 5वीं कक्षा में पढ़ता हूँ", `GU 5મા ધોરણમાં GU`},
+		"irregular ordinal changes its ending": {"તે ૩જા માળે રહે છે", `HI ३री HI`},
 		"unknown name is respelled":            {"ज़ोरावरसिंह", `[ઝજ]ોરાવરસિંહ`},
 		"output has standard spelling":         {"પાંચ છોકરીઓ", "पाँच लड\u093Cकियाँ"},
 	} {
@@ -83,6 +92,9 @@ func TestTextAsTypedTranslatesLikeCleanText(t *testing.T) {
 		"locative without nasal": {"ઘરમા કોણ છે?", "ઘરમાં કોણ છે?"},
 		"detached locative":      {"તે ઘર મા છે", "તે ઘરમાં છે"},
 		"detached genitive":      {"ભારત ના લોકો સારા છે", "ભારતના લોકો સારા છે"},
+		"genitive after number":  {"તે 1947 ના રોજ આવ્યો", "તે 1947ના રોજ આવ્યો"},
+		"genitive after Latin":   {"Google ના CEO કોણ છે?", "Googleના CEO કોણ છે?"},
+		"letter for danda":       {"मैं ठीक हूँ l आप कैसे हैं I", "मैं ठीक हूँ। आप कैसे हैं।"},
 		"attached particle":      {"તે આજેજ આવશે", "તે આજે જ આવશે"},
 	} {
 		t.Run(name, func(t *testing.T) {

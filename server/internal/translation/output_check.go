@@ -33,8 +33,8 @@ func (s sourceText) needsTranslation() bool {
 
 // isTranslatable excludes a lone nukta, and letters such as ऴ that the target script lacks.
 func (s sourceText) isTranslatable(token indic.Token) bool {
-	return token.IsWordOf(s.language) && indic.FoldWord(token.Text) != "" &&
-		indic.Transliterate(token.Text, s.language.Other()) != token.Text
+	changesScript := func(word string) bool { return indic.Transliterate(word, s.language.Other()) != word }
+	return token.IsWordOf(s.language) && changesScript(token.Text) && changesScript(indic.FoldWord(token.Text))
 }
 
 // checkScript requires each output word to be in the target script, or to come from the input
@@ -60,7 +60,9 @@ func (s sourceText) checkScript(output []indic.Token) error {
 
 func (s sourceText) collectPassThroughWords() map[string]bool {
 	words := map[string]bool{}
-	for _, token := range slices.Concat(s.tokens, s.listTargetTermTokens()) {
+	// A translator may drop an invisible character, such as a soft hyphen, and so join two tokens.
+	foldedTokens := indic.Tokenize(indic.FoldWord(s.text))
+	for _, token := range slices.Concat(s.tokens, foldedTokens, s.listTargetTermTokens()) {
 		if isForeignWord(token) {
 			words[foldCase(token.Text)] = true
 		}
@@ -95,20 +97,11 @@ func listLiterals(tokens []indic.Token) []string {
 	var literals []string
 	for _, token := range tokens {
 		if token.Kind == indic.Number || token.Kind == indic.Address {
-			literals = append(literals, strings.Map(convertDigitToASCII, token.Text))
+			literals = append(literals, indic.ConvertDigitsToASCII(token.Text))
 		}
 	}
 	slices.Sort(literals)
 	return literals
-}
-
-func convertDigitToASCII(character rune) rune {
-	for _, zero := range []rune{'०', '૦'} {
-		if zero <= character && character <= zero+9 {
-			return '0' + character - zero
-		}
-	}
-	return character
 }
 
 func isForeignWord(token indic.Token) bool {
