@@ -53,7 +53,11 @@ func (parsed *sentence) listCandidates(confidence float32) []Candidate {
 	candidates := make([]Candidate, 0, 2*len(parsed.units))
 	for index := range parsed.units {
 		current := &parsed.units[index]
-		if !parsed.isSourceWord(current.start) || !current.hasTranslation() {
+		if !current.hasTranslation() {
+			continue
+		}
+		if !parsed.isSourceWord(current.start) {
+			candidates = append(candidates, parsed.makePostpositionCandidate(*current, confidence))
 			continue
 		}
 		first := len(candidates)
@@ -81,6 +85,15 @@ func (parsed *sentence) listCandidates(confidence float32) []Candidate {
 		}
 	}
 	return candidates
+}
+
+// makePostpositionCandidate translates only the postposition of a host that passes through unchanged.
+func (parsed *sentence) makePostpositionCandidate(host unit, confidence float32) Candidate {
+	host.Target = &morphology.Lexeme{}
+	return Candidate{
+		Start: host.start + 1, End: host.end, Words: parsed.generateWords(&host),
+		Kind: FunctionCandidate, IsPreferred: true, IsForced: confidence >= forcingConfidence,
+	}
 }
 
 func (current *unit) hasTranslation() bool {

@@ -30,6 +30,7 @@ const (
 	attributiveTag                              // Modifies the following noun, and applies only before one.
 	purposiveTag                                // Can state the purpose of a verb of motion.
 	finalTag                                    // Applies only at the end of a clause.
+	conjoinedTag                                // Applies only before "and" with a second stem, whose auxiliary it shares.
 	medialTag                                   // Never applies at the end of a clause.
 )
 
@@ -37,7 +38,7 @@ var constructionTagsByName = map[string]constructionTags{
 	"perfective": perfectiveTag, "transitive": transitiveTag, "obligation": obligationTag,
 	"experiencer": experiencerTag, "copula": copulaTag, "imperative": imperativeTag, "past": pastTag,
 	"future": futureTag, "nonfinite": nonfiniteTag, "attributive": attributiveTag, "final": finalTag,
-	"medial": medialTag, "passive": passiveTag, "purposive": purposiveTag,
+	"medial": medialTag, "conjoined": conjoinedTag, "passive": passiveTag, "purposive": purposiveTag,
 	"separable": separableTag, "stative": stativeTag, "hortative": hortativeTag,
 }
 

@@ -44,6 +44,8 @@ func (parsed *sentence) scoreVerb(match *unit) int {
 	switch {
 	case slices.ContainsFunc(match.getContext(), func(cue string) bool { return !strings.HasPrefix(cue, vetoMark) }):
 		return contextualScore
+	case match.hasConstruction(conjoinedTag):
+		score = finalVerbScore + preferenceScore
 	case !match.isFiniteVerb():
 		score = gerundWordScore * (len(match.tense.source.slots) - 1)
 		if match.hasConstruction(attributiveTag) {
@@ -83,7 +85,7 @@ func (parsed *sentence) scoreVerb(match *unit) int {
 // of speech.
 func (parsed *sentence) isNominalHomograph(match *unit) bool {
 	if len(parsed.words) == 1 {
-		return match.isFiniteVerb()
+		return match.isFiniteVerb() && match.headword != nil
 	}
 	if noun := parsed.findReading(match.start, morphology.Noun); noun != nil && parsed.isNounLikelier(noun, match) {
 		return true

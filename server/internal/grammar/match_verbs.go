@@ -118,7 +118,10 @@ func (parsed *sentence) matchTenses(cursor verbCursor, paradigm morphology.Parad
 				match.formAgreement = match.formAgreement.Narrow(morphology.Feminine)
 			}
 		}
-		parsed.addMatch(match)
+		// Inside a clause, a bare stem is a participle and not a command.
+		if !match.isBareImperative() || parsed.isClauseBoundary(match.end) || match.start == 0 {
+			parsed.addMatch(match)
+		}
 	}
 }
 
@@ -188,6 +191,9 @@ func (parsed *sentence) allowsPosition(tense *construction, end int, agreement m
 	case tense.tags&attributiveTag != 0 && isConjoined && parsed.from == indic.Gujarati:
 		// વાંચવાનો અને ફરવાનો શોખ
 		return parsed.findReading(end+1, morphology.Verb) != nil && parsed.isNounPhraseStart(end+2, agreement)
+	case tense.tags&conjoinedTag != 0:
+		isStem := func(reading morphology.Reading) bool { return reading.Category == tense.source.getOpenCategory() }
+		return isConjoined && slices.ContainsFunc(parsed.getReadings(end+1), isStem) && parsed.hasReadingTag(end+2, morphology.ModalTag)
 	case tense.tags&medialTag != 0:
 		return !parsed.isClauseBoundary(end)
 	case tense.tags&attributiveTag != 0:

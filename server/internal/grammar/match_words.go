@@ -115,7 +115,7 @@ func (parsed *sentence) attachPostposition(host *unit, suffix string) {
 		if parsed.getWord(end) == hyphen {
 			end++
 		}
-		if node = parsed.postpositions.matches.Child(parsed.getWord(end)); node == nil || parsed.isPerfectiveVerb(end) {
+		if node = parsed.findPostpositions(end); node == nil || parsed.isPerfectiveVerb(end) {
 			return
 		}
 		end++
@@ -126,6 +126,23 @@ func (parsed *sentence) attachPostposition(host *unit, suffix string) {
 			host.postpositions, host.end = node.Values()[first:], end
 		}
 	}
+}
+
+// findPostpositions returns the postpositions that start with the word at index, or nil. After a
+// number, symbol or Latin word, a Gujarati suffix is a token of its own: 2020માં.
+func (parsed *sentence) findPostpositions(index int) *morphology.WordTrie[postpositionMatch] {
+	node := parsed.postpositions.matches.Child(parsed.getWord(index))
+	if node == nil && !parsed.isSourceWord(index-1) {
+		return parsed.postpositions.matches.Child(suffixMark + parsed.getWord(index))
+	}
+	return node
+}
+
+// endsMarkedPhrase reports whether the symbol at index closes a noun phrase that has a
+// postposition: 50% की, (BJP) ने.
+func (parsed *sentence) endsMarkedPhrase(index int) bool {
+	const closingSymbols = `%)]*"'”’`
+	return strings.Contains(closingSymbols, parsed.words[index]) && !parsed.isPunctuation(index-1) && parsed.findPostpositions(index+1) != nil
 }
 
 func (parsed *sentence) allowsHost(rule *postpositionRule, host *unit) bool {
@@ -165,7 +182,7 @@ func (parsed *sentence) matchUnknownToken(index int) {
 	stem, suffix := parsed.words[index], ""
 	lexeme := unknownLexeme
 	switch first, _ := utf8.DecodeRuneInString(stem); {
-	case parsed.isPunctuation(index):
+	case parsed.isPunctuation(index) && !parsed.endsMarkedPhrase(index):
 		lexeme = punctuationLexeme
 	case stem == "1" || stem == "१" || stem == "૧":
 		lexeme = numberOneLexeme

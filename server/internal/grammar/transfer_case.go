@@ -70,11 +70,13 @@ func (parsed *sentence) transferSubjectCase(current *clause) {
 		return
 	}
 	hasObligative := subject.is(morphology.Pronoun) && subject.Target.Paradigm.Inflect(morphology.LocativeCase, morphology.AnyAgreement) != ""
+	// In मरीज़ को ले जाना होगा, the dative marks the object.
+	canBeObject := subject.isNoun() && current.object == nil && (verb.hasTag(morphology.ErgativeTag) || verb.hasTag(morphology.MotionTag) && verb.Source.Complement != nil) && !verb.Source.HasGender()
 	var subjectCase morphology.Category
 	switch {
 	case verb.hasConstruction(obligationTag|experiencerTag) && hasObligative:
 		subjectCase = morphology.LocativeCase
-	case verb.hasConstruction(obligationTag) && parsed.from == indic.Hindi:
+	case verb.hasConstruction(obligationTag) && parsed.from == indic.Hindi && !canBeObject:
 		subjectCase = morphology.ErgativeCase
 	case verb.hasConstruction(obligationTag | experiencerTag):
 		subjectCase = morphology.DativeCase

@@ -48,6 +48,7 @@ const (
 	RelativeTag                      // Starts a relative clause or its correlative.
 	PersonalTag                      // A personal pronoun.
 	NegationTag                      // Negates its clause.
+	ModalTag                         // The auxiliary of ability.
 	MotionTag                        // A verb that takes a destination.
 	PreverbalTag                     // A negator that is a question tag when it follows the verb.
 	EmphaticTag                      // A particle that can stand inside a noun phrase or verb group.
@@ -76,7 +77,7 @@ var tagsByName = map[string]Tags{
 	"reflexive": ReflexiveTag, "negation": NegationTag, "motion": MotionTag, "standalone": StandaloneTag,
 	"plural": PluralTag, "invariable": InvariableTag, "mass": MassTag, "ergative": ErgativeTag,
 	"adjective": AdjectiveTag, "preverbal": PreverbalTag, "emphatic": EmphaticTag,
-	"ditransitive": DitransitiveTag, "head": HeadTag, "personal": PersonalTag, "epicene": EpiceneTag,
+	"ditransitive": DitransitiveTag, "head": HeadTag, "personal": PersonalTag, "epicene": EpiceneTag, "modal": ModalTag,
 	"relative": RelativeTag, "derived": DerivedTag, "adverbial": AdverbialTag, "question": QuestionTag,
 	"prohibitive": ProhibitiveTag, "auxiliary": AuxiliaryTag,
 }
