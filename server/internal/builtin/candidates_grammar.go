@@ -14,13 +14,15 @@ import (
 // maxDerivationLength bounds, in morphs, the search for a candidate's corpus statistics.
 const maxDerivationLength = 8
 
+var hindiPostpositions = strings.Fields("ने का की के को से में पर")
+
 func (lattice *lattice) addGrammarCandidates() {
 	words, ordinalStems := lattice.expandOrdinals()
 	lattice.analysis = lattice.grammar.Analyze(words, lattice.from, &latticeFallback{lattice: lattice})
 	for _, proposal := range lattice.analysis.Candidates {
 		if stem, isOrdinal := ordinalStems[proposal.Start]; isOrdinal {
 			lattice.addOrdinalEnding(proposal, stem)
-		} else if !lattice.sentence.isAttachedEnding(proposal.Start) {
+		} else if !lattice.sentence.isNumberEnding(proposal.Start) {
 			lattice.addGrammarCandidate(proposal)
 		}
 	}
@@ -62,7 +64,7 @@ func (lattice *lattice) addGrammarCandidate(proposal grammar.Candidate) {
 	}
 
 	start, end := lattice.sentence.morphOffsets[proposal.Start], lattice.sentence.morphOffsets[proposal.End]
-	ids := vocabulary.ListIDs(lattice.target.Vocabulary.EncodeText(strings.Join(proposal.Words, " ")))
+	ids := lattice.encodeProposal(proposal)
 	if features, isFound := lattice.findDerivation(start, end, ids); isFound {
 		added.features.AddScaled(&features, 1)
 		lattice.appendOption(start, end, ids, &added)
@@ -71,6 +73,18 @@ func (lattice *lattice) addGrammarCandidate(proposal grammar.Candidate) {
 	added.features[unattestedFeature] = 1
 	added.features[unattestedLengthFeature] = float32(len(ids))
 	lattice.addCandidate(start, end, ids, &added)
+}
+
+// encodeProposal returns the target morphs of proposal. A postposition after a pass-through token
+// is a proposal of its own, which can start with a case suffix.
+func (lattice *lattice) encodeProposal(proposal grammar.Candidate) []vocabulary.ID {
+	var ids []vocabulary.ID
+	words := proposal.Words
+	if len(words) > 0 && slices.Contains(indic.CaseSuffixes[:], words[0]) &&
+		slices.Contains(hindiPostpositions, lattice.sentence.foldedWords[proposal.Start]) {
+		ids, words = append(ids, vocabulary.FindSuffixID(words[0])), words[1:]
+	}
+	return append(ids, vocabulary.ListIDs(lattice.target.Vocabulary.EncodeText(strings.Join(words, " ")))...)
 }
 
 // findDerivation returns the summed features of the best statistical options that translate the

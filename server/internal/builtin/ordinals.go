@@ -6,7 +6,6 @@ import (
 
 	"mitthu/server/internal/grammar"
 	"mitthu/server/internal/indic"
-	"mitthu/server/internal/vocabulary"
 )
 
 // ordinalStem is, in each language, the part of an ordinal that digits replace: तीस in तीसरा, 3रा.
@@ -30,7 +29,7 @@ func (lattice *lattice) expandOrdinals() (words []string, targetStems map[int]st
 	sentence := lattice.sentence
 	words, targetStems = slices.Clone(sentence.foldedWords), map[int]string{}
 	for index, ending := range words {
-		if !sentence.isAttachedEnding(index) || vocabulary.IsSuffix(sentence.getFirstID(index)) {
+		if !sentence.isNumberEnding(index) {
 			continue
 		}
 		stem, isIrregular := irregularOrdinalStems[indic.ConvertDigitsToASCII(words[index-1])]

@@ -15,11 +15,10 @@ func (lattice *lattice) listSegments(path decoder.Path) []grammar.Segment {
 	for _, index := range path.OptionIndexes {
 		option := lattice.options[index]
 		start, end := sentence.morphs[option.Start].WordIndex, min(sentence.morphs[option.End-1].WordIndex+1, len(sentence.words))
-		startsWithSuffix := len(option.Words) > 0 && vocabulary.IsSuffix(option.Words[0])
-		for startsWithSuffix && len(segments) > 1 && len(segments[len(segments)-1].Words) == 0 {
+		for startsWithSuffix(option) && len(segments) > 1 && len(segments[len(segments)-1].Words) == 0 {
 			segments = segments[:len(segments)-1]
 		}
-		if len(segments) == 0 || segments[len(segments)-1].End == start && start < end && !startsWithSuffix {
+		if len(segments) == 0 || segments[len(segments)-1].End == start && start < end && !startsWithSuffix(option) {
 			segments = append(segments, grammar.Segment{Start: start})
 		}
 		last := &segments[len(segments)-1]
@@ -28,12 +27,19 @@ func (lattice *lattice) listSegments(path decoder.Path) []grammar.Segment {
 	return segments
 }
 
+func startsWithSuffix(option decoder.Option) bool {
+	return len(option.Words) > 0 && vocabulary.IsSuffix(option.Words[0])
+}
+
 // appendWords appends the output of an option to words. A placeholder becomes its folded source word.
 func (lattice *lattice) appendWords(words []string, optionIndex int) []string {
+	option, morphs := lattice.options[optionIndex], lattice.sentence.morphs
 	if spelled := lattice.candidates[optionIndex].words; spelled != nil {
+		if last := len(words) - 1; last >= 0 && startsWithSuffix(option) {
+			words[last], spelled = indic.JoinSuffix(words[last], spelled[0]), spelled[1:]
+		}
 		return append(words, spelled...)
 	}
-	option, morphs := lattice.options[optionIndex], lattice.sentence.morphs
 	position := option.Start
 	for _, id := range option.Words {
 		switch spelling := lattice.target.Vocabulary.GetSpelling(id); {

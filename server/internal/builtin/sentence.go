@@ -78,13 +78,11 @@ func (sentence *sourceSentence) isPassThrough(wordIndex int) bool {
 	return vocabulary.IsPlaceholder(sentence.getFirstID(wordIndex)) && !sentence.isGlossaryTerm[wordIndex]
 }
 
-// isAttachedEnding reports whether a word is the ending of a pass-through token, as in 10મા or
-// Googleએ, and so not the independent word with the same spelling.
-func (sentence *sourceSentence) isAttachedEnding(wordIndex int) bool {
-	if wordIndex == 0 || sentence.spaces[wordIndex] != "" {
-		return false
-	}
-	return sentence.words[wordIndex-1].Kind == indic.Number || vocabulary.IsSuffix(sentence.getFirstID(wordIndex))
+// isNumberEnding reports whether a word other than a case suffix is attached to digits, as in 10મા,
+// and so is not the independent word with the same spelling.
+func (sentence *sourceSentence) isNumberEnding(wordIndex int) bool {
+	return wordIndex > 0 && sentence.spaces[wordIndex] == "" && sentence.words[wordIndex-1].Kind == indic.Number &&
+		!vocabulary.IsSuffix(sentence.getFirstID(wordIndex))
 }
 
 // cleanWhitespace removes invisible characters and replaces no-break spaces.

@@ -57,6 +57,7 @@ func TestOutputHasProperty(t *testing.T) {
 		"empty text is unchanged":              {"", ``},
 		"target-script word passes through":    {"मुझे આજે बाज़ार जाना है", `GU આજે GU`},
 		"suffix attaches to a number":          {"वह 2020 में आया।", `GU 2020માં GU\.`},
+		"suffix attaches to a symbol":          {"50% की छूट है", `50%ની GU`},
 		"suffix detaches from a number":        {"તે 2020માં આવ્યો.", `HI 2020 में HI।`},
 		"suffix of a Latin word is no pronoun": {"Googleએ નવો ફોન બનાવ્યો", `Google ने HI`},
 		"mother is not a detached locative":    {"રમેશની મા બીમાર છે", `HI माँ HI`},
@@ -69,6 +70,8 @@ func TestOutputHasProperty(t *testing.T) {
 		"suffix does not extend a URL":         {"https://example.org/a में देखो", `https://example\.org/a GU`},
 		"ordinal agrees with its noun":         {"मैं 5वीं कक्षा में पढ़ता हूँ", `GU 5મા ધોરણમાં GU`},
 		"irregular ordinal changes its ending": {"તે ૩જા માળે રહે છે", `HI ३री HI`},
+		"detached suffix does not join a URL":  {"https://example.org/a ને ખોલો", `https://example\.org/a HI`},
+		"pronoun is not a detached agentive":   {"કાલ એ આવ્યો", `कल वह आया`},
 		"unknown name is respelled":            {"ज़ोरावरसिंह", `[ઝજ]ોરાવરસિંહ`},
 		"output has standard spelling":         {"પાંચ છોકરીઓ", "पाँच लड\u093Cकियाँ"},
 	} {
@@ -95,6 +98,7 @@ func TestTextAsTypedTranslatesLikeCleanText(t *testing.T) {
 		"genitive after number":  {"તે 1947 ના રોજ આવ્યો", "તે 1947ના રોજ આવ્યો"},
 		"genitive after Latin":   {"Google ના CEO કોણ છે?", "Googleના CEO કોણ છે?"},
 		"letter for danda":       {"मैं ठीक हूँ l आप कैसे हैं I", "मैं ठीक हूँ। आप कैसे हैं।"},
+		"detached agentive":      {"રમેશ એ કેરી ખાધી", "રમેશે કેરી ખાધી"},
 		"attached particle":      {"તે આજેજ આવશે", "તે આજે જ આવશે"},
 	} {
 		t.Run(name, func(t *testing.T) {
