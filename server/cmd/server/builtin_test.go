@@ -18,10 +18,11 @@ func TestBuiltinModelTranslates(t *testing.T) {
 	t.Parallel()
 	server := startServer(t, postgrestest.NewSettings(t), loadRealModels)
 	for name, testCase := range map[string]struct{ text, from, expectedPart string }{
-		"Hindi":              {"दुकान बंद है।", "hi", "દુકાન બંધ છે."},
-		"Gujarati":           {"દુકાન બંધ છે.", "gu", "दुकान बंद है।"},
-		"romanized Hindi":    {"dukan band hai", "hi", "દુકાન બંધ છે"},
-		"romanized Gujarati": {"dukan bandh che", "gu", "दुकान बंद है"},
+		"Hindi":                          {"दुकान बंद है।", "hi", "દુકાન બંધ છે."},
+		"Gujarati":                       {"દુકાન બંધ છે.", "gu", "दुकान बंद है।"},
+		"Latin name alone in a sentence": {"दुकान बंद है। Google", "hi", ". Google"},
+		"romanized Hindi":                {"dukan band hai", "hi", "દુકાન બંધ છે"},
+		"romanized Gujarati":             {"dukan bandh che", "gu", "दुकान बंद है"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Contains(t, server.Send(t, apitest.NewTranslateRequest(testCase.text, testCase.from)).Output, testCase.expectedPart)

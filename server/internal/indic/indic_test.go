@@ -55,7 +55,7 @@ func TestDetectLanguageReturnsMajorityScript(t *testing.T) {
 	for text, expected := range map[string]Language{"घर પાણી": Gujarati, "पानी ઘર": Hindi, "hello १२।": ""} {
 		actual, isDetected := DetectLanguage(text)
 		assert.Equal(t, expected, actual)
-		assert.Equal(t, expected.IsValid(), isDetected)
+		assert.Equal(t, expected != "", isDetected)
 	}
 }
 

@@ -22,11 +22,6 @@ const (
 	blockSize            = 0x80
 )
 
-// IsValid reports whether the language is Hindi or Gujarati.
-func (language Language) IsValid() bool {
-	return language == Hindi || language == Gujarati
-}
-
 // Other returns Gujarati for Hindi, and Hindi for Gujarati.
 func (language Language) Other() Language {
 	if language == Hindi {

@@ -19,7 +19,7 @@ const (
 	minEvidenceAgainstForeign = 0.5
 	minEvidenceAgainstOther   = -5
 	// A user who types native script is likelier to mean a Latin word as such.
-	minEvidenceInMixedSentence = 5
+	minEvidenceInMixedText = 5
 	// comparedWordCount is the number of final words, which include the verb, that tell Hindi
 	// from Gujarati.
 	comparedWordCount = 6
@@ -56,7 +56,7 @@ func (analysis *wordAnalysis) isConvertible() bool {
 
 // isForeign reports whether the Latin words of a sentence score as English or another foreign
 // language. It takes the sentence's result of selectReadings.
-func isForeign(words []latinWord, readings []reading, hasNativeWord bool) bool {
+func isForeign(words []latinWord, readings []reading, isMixedText bool) bool {
 	var totalEvidence float32
 	unknownCount := 0
 	for index, word := range words {
@@ -74,8 +74,8 @@ func isForeign(words []latinWord, readings []reading, hasNativeWord bool) bool {
 		}
 	}
 	var minEvidence float32 = minEvidenceAgainstForeign
-	if hasNativeWord {
-		minEvidence = minEvidenceInMixedSentence
+	if isMixedText {
+		minEvidence = minEvidenceInMixedText
 	}
 	// Any language with simple syllables can be spelled in native script, but not with known words.
 	hasKnownWords := unknownCount <= max(1, len(words)/2)

@@ -27,16 +27,19 @@ type conversion struct {
 	speller  *Speller
 	model    *loadedModel
 	analyses map[string]*wordAnalysis
+	// isMixed is true if the text also has native script.
+	isMixed bool
 }
 
 // ConvertRomanized converts to native script the Latin words of each sentence in which they are
 // at least half of the words and score as language. The rest of text is unchanged. It returns
 // ErrUnsupportedLanguage if text has words and the result has none in Hindi or Gujarati script.
 func (speller *Speller) ConvertRomanized(text string, language indic.Language) (string, error) {
-	if counts := indic.CountLetters(text); counts.Latin+counts.Other == 0 {
+	counts := indic.CountLetters(text)
+	if counts.Latin+counts.Other == 0 {
 		return text, nil
 	}
-	conversion := conversion{speller, speller.models[language], map[string]*wordAnalysis{}}
+	conversion := conversion{speller, speller.models[language], map[string]*wordAnalysis{}, counts.Hindi+counts.Gujarati > 0}
 	var output strings.Builder
 	var hasWord, hasNativeWord bool
 	for _, sentence := range indic.SplitSentences(indic.Tokenize(text)) {
@@ -65,7 +68,7 @@ func (conversion *conversion) convertSentence(tokens []indic.Token) []indic.Toke
 	}
 	readings := conversion.model.selectReadings(tokens, candidates)
 	otherModel := conversion.speller.models[conversion.model.language.Other()]
-	if !isForeign(words, readings, slices.ContainsFunc(tokens, isNativeWord)) && !otherModel.isLikelierLanguage(words) {
+	if !isForeign(words, readings, conversion.isMixed) && !otherModel.isLikelierLanguage(words) {
 		for index := range candidates {
 			tokens[index] = readings[index].token
 			tokens[index].Text = conversion.model.restoreSpelling(tokens[index].Text)
