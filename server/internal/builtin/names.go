@@ -29,7 +29,7 @@ func (direction *direction) findVerbatimName(sentence *sourceSentence, index int
 	if end == index && isIntroducedName(sentence, index) {
 		end++
 	}
-	if end == index {
+	if end == index || slices.Contains(sentence.isGlossaryTerm[index:end], true) {
 		return repair{}, false
 	}
 	text := strings.Join(sentence.foldedWords[index:end], "")

@@ -132,6 +132,7 @@ func TestGlossaryForcesTranslation(t *testing.T) {
 		"several words":          {"लाल किला कहाँ है?", "लाल किला", "રેડ ફોર્ટ", "રેડ ફોર્ટ "},
 		"before a postposition":  {"मैं बड़ौदा में रहता हूँ।", "बड़ौदा", "બરોડા", " બરોડામાં "},
 		"with a case suffix":     {"હું વડોદરામાં રહું છું.", "વડોદરા", "बरोडा", " बरोडा में "},
+		"term with initials":     {"એમ.જી. રોડ ક્યાં છે?", "એમ.જી. રોડ", "गांधी मार्ग", "गांधी मार्ग "},
 		"Latin source term":      {"मुझे ATM दिखाओ।", "ATM", "એ.ટી.એમ.", " એ.ટી.એમ. "},
 		"Latin target term":      {"बैंक बंद है।", "बैंक", "B&B", "B&B "},
 		"term against agreement": {"यह अच्छी लड़की है।", "अच्छी", "સારો", " સારો "},
