@@ -22,7 +22,7 @@ func (lattice *lattice) addGrammarCandidates() {
 	for _, proposal := range lattice.analysis.Candidates {
 		if stem, isOrdinal := ordinalStems[proposal.Start]; isOrdinal {
 			lattice.addOrdinalEnding(proposal, stem)
-		} else if !lattice.sentence.isNumberEnding(proposal.Start) {
+		} else if !lattice.sentence.isNumberEnding(proposal.Start) && !lattice.dropsNegation(proposal) {
 			lattice.addGrammarCandidate(proposal)
 		}
 	}
@@ -31,6 +31,15 @@ func (lattice *lattice) addGrammarCandidates() {
 		characterCount := lattice.candidates[index].features[characterCountFeature]
 		lattice.addFeature(index, confidentLengthFeature, characterCount*lattice.analysis.Confidence)
 	}
+}
+
+// dropsNegation reports whether proposal reads the negator after a pass-through token ("call ના કર")
+// as a genitive. The grammar sees no spaces, and repairSentence has already attached a real genitive.
+func (lattice *lattice) dropsNegation(proposal grammar.Candidate) bool {
+	sentence, start := lattice.sentence, proposal.Start
+	isNegation := func(word string) bool { return lattice.grammar.IsNegation(indic.FoldWord(word)) }
+	return start > 0 && sentence.isPassThrough(start-1) && sentence.spaces[start] != "" && proposal.Kind == grammar.FunctionCandidate &&
+		lattice.mayNegate(sentence, start) && !slices.ContainsFunc(proposal.Words, isNegation)
 }
 
 // markSplitVerbs flags the options that end inside a verb group. A group that is translated in
