@@ -173,8 +173,9 @@ func isErgative(candidate *unit) bool {
 var (
 	punctuationLexeme = &morphology.Lexeme{PartOfSpeech: punctuation, Agreement: morphology.AnyAgreement}
 	unknownLexeme     = &morphology.Lexeme{PartOfSpeech: morphology.Name, Agreement: morphology.ThirdPerson, Class: selection.NewFeature("unknown")}
-	numberLexeme      = &morphology.Lexeme{PartOfSpeech: morphology.Numeral, Agreement: morphology.AnyAgreement}
-	numberOneLexeme   = &morphology.Lexeme{PartOfSpeech: morphology.Numeral, Agreement: morphology.Singular}
+	// The tables refer to any number in digits by the cue "0".
+	numberLexeme    = &morphology.Lexeme{Key: "0", PartOfSpeech: morphology.Numeral, Agreement: morphology.AnyAgreement}
+	numberOneLexeme = &morphology.Lexeme{PartOfSpeech: morphology.Numeral, Agreement: morphology.Singular}
 )
 
 // matchUnknownToken adds a match for a token that is not in the lexicon. A word is taken as a name.
