@@ -127,6 +127,7 @@ var (
 	determinerLabel    = selection.NewFeature("determiner")
 	pluralReadingLabel = selection.NewFeature("plural reading")
 	firstPersonLabel   = selection.NewFeature("first person")
+	ellipsisLabel      = selection.NewFeature("ellipsis")
 	barePluralLabel    = selection.NewFeature("bare plural")
 )
 

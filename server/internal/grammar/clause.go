@@ -37,45 +37,16 @@ func (parsed *sentence) parseClauses() {
 		if current.verb != nil {
 			current.assignRoles(previousSubject)
 			previousSubject = current.subject
-			parsed.linkCorrelative(current.subject)
+			parsed.linkCorrelative(&current)
+			parsed.linkObjectPronoun(&current)
+			parsed.inheritPronounGender(current.subject)
 			current.object = cmp.Or(current.object, parsed.findOmittedObject(&current))
 		}
 		current.linkPredicates(previousSubject)
+		parsed.linkEllipticalModifiers(&current)
 		parsed.clauses = append(parsed.clauses, current)
 		start = index + 1
 	}
-}
-
-// linkCorrelative links a third-person pronoun to the noun that the previous clause relativizes.
-func (parsed *sentence) linkCorrelative(subject *unit) {
-	if subject == nil || !subject.is(morphology.Pronoun) || subject.isParticipant() || len(parsed.clauses) == 0 {
-		return
-	}
-	relative := parsed.clauses[len(parsed.clauses)-1].findFirst(func(candidate *unit) bool {
-		return candidate.is(morphology.Determiner) && candidate.hasTag(morphology.RelativeTag)
-	})
-	if relative != nil {
-		subject.antecedent = relative.controller
-	}
-}
-
-// findOmittedObject returns the object of the previous clause if the sentence's last verb agrees with
-// it: मैंने चाय बनाई पर उसने नहीं पी.
-func (parsed *sentence) findOmittedObject(current *clause) *unit {
-	verb := current.verb
-	needsObject := verb.hasConstruction(perfectiveTag) && verb.isTransitive(verb.Source) && verb.Source.Complement == nil &&
-		!verb.hasTag(morphology.DitransitiveTag) && current.findMarkedDirectObject() == nil
-	// Indefinite objects such as कुछ and क्या are adverbs in the lexicon.
-	hasAdverb := current.findFirst(func(candidate *unit) bool { return candidate.is(morphology.Adverb) }) != nil
-	if !needsObject || hasAdverb || len(parsed.clauses) == 0 || verb.end <= parsed.findLastWordIndex() {
-		return nil
-	}
-	previous := &parsed.clauses[len(parsed.clauses)-1]
-	object := cmp.Or(previous.object, previous.verb)
-	if object == nil || !object.Source.HasGender() || !verb.agreement.Allows(object.Source.Agreement) {
-		return nil
-	}
-	return object
 }
 
 // assignRoles finds the subject and object, and narrows the one that the source verb agrees with.
@@ -99,7 +70,7 @@ func (current *clause) assignRoles(previousSubject *unit) {
 		controller = current.object
 	}
 	if controller != nil && !verb.hasConstruction(imperativeTag) && !controller.isConjoined {
-		controller.agreement = controller.agreement.Narrow(morphology.Direct).Narrow(verb.agreement)
+		controller.agreement = controller.agreement.Narrow(morphology.Direct).Narrow(verb.agreement).Narrow((verb.agreement & morphology.Direct).Project(morphology.Number))
 	}
 }
 
@@ -136,36 +107,6 @@ func isSubjectComplement(candidate, verb *unit) bool {
 // isDuration reports whether candidate is a noun of time with an intransitive verb: आधा घंटा रुकना है.
 func isDuration(candidate, verb *unit) bool {
 	return candidate.hasTag(morphology.TimeTag) && verb.headword != nil && !verb.Target.HasTag(morphology.ErgativeTag)
-}
-
-// linkPredicates links each modifier that has no head noun, and each infinitive, to the argument
-// that it agrees with in the source.
-func (current *clause) linkPredicates(previousSubject *unit) {
-	for index := range current.units {
-		predicate := &current.units[index]
-		if predicate.controller != nil {
-			continue
-		}
-		if predicate.tense != nil && predicate != current.verb {
-			predicate.controller = current.findObject(index)
-			continue
-		}
-		isGerundSubject := predicate.isGenitive() && index+1 < len(current.units) && current.units[index+1].isIntransitiveGerund()
-		if !predicate.isModifier() || isGerundSubject {
-			continue
-		}
-		controller := current.subject
-		switch {
-		case current.verb == nil:
-			controller = cmp.Or(current.findFirst((*unit).isUnmarkedArgument), previousSubject)
-		case controller == nil || controller.postpositions != nil || current.verb.Source.HasTag(morphology.ErgativeTag):
-			controller = current.object
-		}
-		if controller != nil && predicate.getModifierAgreement().Allows(controller.agreement) {
-			predicate.controller = controller
-			controller.agreement &= predicate.getModifierAgreement()
-		}
-	}
 }
 
 func (current *clause) findFirst(predicate func(*unit) bool) *unit {

@@ -22,13 +22,15 @@ const (
 	imperativeTag                               // The implied subject is the addressee.
 	hortativeTag                                // A plural form with no subject is in the first person.
 	separableTag                                // An auxiliary that takes the negator directly: जाना नहीं चाहता.
-	stativeTag                                  // An auxiliary that describes a state.
+	stativeTag                                  // An auxiliary or participle that describes a state.
 	passiveTag                                  // An auxiliary that makes the object the subject.
 	pastTag                                     // Past time reference.
 	futureTag                                   // Future time reference.
 	nonfiniteTag                                // Does not end a clause.
 	attributiveTag                              // Modifies the following noun, and applies only before one.
 	purposiveTag                                // Can state the purpose of a verb of motion.
+	genitiveTag                                 // Agrees with a noun that need not follow directly.
+	nominalTag                                  // An infinitive that, as a subject, passes its object's agreement to the predicate.
 	finalTag                                    // Applies only at the end of a clause.
 	conjoinedTag                                // Applies only before "and" with a second stem, whose auxiliary it shares.
 	medialTag                                   // Never applies at the end of a clause.
@@ -39,7 +41,8 @@ var constructionTagsByName = map[string]constructionTags{
 	"experiencer": experiencerTag, "copula": copulaTag, "imperative": imperativeTag, "past": pastTag,
 	"future": futureTag, "nonfinite": nonfiniteTag, "attributive": attributiveTag, "final": finalTag,
 	"medial": medialTag, "conjoined": conjoinedTag, "passive": passiveTag, "purposive": purposiveTag,
-	"separable": separableTag, "stative": stativeTag, "hortative": hortativeTag,
+	"separable": separableTag, "stative": stativeTag, "hortative": hortativeTag, "nominal": nominalTag,
+	"genitive": genitiveTag,
 }
 
 // construction is a row of the auxiliary or tense table.

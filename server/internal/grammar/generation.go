@@ -89,7 +89,11 @@ func generateVerbGroup(verb *unit, form morphology.Agreement) []string {
 
 	words := strings.Fields(verb.Target.Complement.Inflect(morphology.Base, cmp.Or(verb.dependentForm, innerForm)))
 	for _, infix := range verb.infixes {
-		words = append(words, strings.Fields(infix.Lemma)...)
+		text := infix.Lemma
+		if verb.Target.HasGender() {
+			text = infix.Paradigm.Inflect(morphology.Base, resolve(verb.Target.Agreement))
+		}
+		words = append(words, strings.Fields(text)...)
 	}
 	// negatorIndex is where a negator that starts the tense pattern goes.
 	openVerb, particle, negatorIndex := verb.Target.Paradigm, verb.particle, len(words)

@@ -62,6 +62,9 @@ func (parsed *sentence) scoreVerb(match *unit) int {
 		}
 	case parsed.isClauseBoundary(match.end), match.headword == nil && parsed.findReading(match.end, morphology.Verb) == nil:
 		score = finalVerbScore
+	case match.hasConstruction(perfectiveTag) && parsed.hasInOpenClause(isSubordinator) && parsed.hasInOpenClause(isAgent) && match.hasTag(morphology.MotionTag):
+		// A subordinate clause often ends without a comma: जैसे ही मैं पहुँची ट्रेन छूट गई.
+		score = finalVerbScore
 	default:
 		score = medialVerbScore
 	}
@@ -86,6 +89,10 @@ func (parsed *sentence) scoreVerb(match *unit) int {
 func (parsed *sentence) isNominalHomograph(match *unit) bool {
 	if len(parsed.words) == 1 {
 		return match.isFiniteVerb() && match.headword != nil
+	}
+	if previous := parsed.getLastUnit(); previous != nil && previous.is(morphology.Name) && match.end == match.start+1 && parsed.findReading(match.start, morphology.Particle) != nil {
+		// सुनीता जी
+		return true
 	}
 	if noun := parsed.findReading(match.start, morphology.Noun); noun != nil && parsed.isNounLikelier(noun, match) {
 		return true
@@ -172,6 +179,9 @@ func (parsed *sentence) scoreWord(match *unit) int {
 			!previous.isAnimate() && match.agreement.Allows(previous.agreement)
 		if isAttributive || match.postpositions == nil && isPredicative {
 			score += preferenceScore
+		} else if previous != nil && previous.is(morphology.Numeral) {
+			// दो पूरी दीजिए
+			score -= preferenceScore
 		}
 	case morphology.Name:
 		if match.hasTag(morphology.PersonTag) && parsed.isNamePosition(match) {

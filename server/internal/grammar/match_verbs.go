@@ -51,11 +51,19 @@ func (parsed *sentence) matchComplexVerbs(start int) {
 		for _, headword := range node.Values() {
 			cursor := newVerbCursor(start, end, headword)
 			for {
-				parsed.matchParadigm(cursor, headword.Paradigm)
+				if !parsed.hasReadingTag(cursor.end, morphology.EmphaticTag) {
+					parsed.matchParadigm(cursor, headword.Paradigm)
+				}
 				infix := parsed.findReading(cursor.end, morphology.Particle, morphology.Adverb)
+				if infix == nil && parsed.findReading(cursor.end, morphology.Pronoun) == nil {
+					infix = parsed.findReading(cursor.end, morphology.Determiner)
+				}
 				isConjunction := parsed.findReading(start, morphology.Verb) != nil && parsed.findReading(cursor.end, morphology.Conjunction) != nil
 				if infix == nil || infix.HasTag(morphology.NegationTag) || isConjunction || len(cursor.infixes) == maxInfixCount {
 					break
+				}
+				if adjective := parsed.findReading(cursor.end, morphology.Adjective); adjective != nil && adjective.Senses[0].Target.Lemma == infix.Senses[0].Target.Lemma {
+					infix = adjective
 				}
 				cursor.infixes = append(slices.Clip(cursor.infixes), infix.Senses[0].Target)
 				cursor.end++

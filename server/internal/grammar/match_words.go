@@ -170,6 +170,10 @@ func isErgative(candidate *unit) bool {
 	return candidate.getSourcePostposition().isCase(morphology.ErgativeCase)
 }
 
+func isSubordinator(candidate *unit) bool {
+	return candidate.is(morphology.Conjunction) && candidate.hasTag(morphology.RelativeTag)
+}
+
 var (
 	punctuationLexeme = &morphology.Lexeme{PartOfSpeech: punctuation, Agreement: morphology.AnyAgreement}
 	unknownLexeme     = &morphology.Lexeme{PartOfSpeech: morphology.Name, Agreement: morphology.ThirdPerson, Class: selection.NewFeature("unknown")}
@@ -193,6 +197,7 @@ func (parsed *sentence) matchUnknownToken(index int) {
 		if stem, suffix = parsed.fallback.SplitSuffix(stem); suffix != "" {
 			suffix = suffixMark + suffix
 		}
+		lexeme = classifyName(stem)
 	}
 	match := unit{start: index, end: index + 1, formAgreement: lexeme.Agreement}
 	match.Sense = morphology.Sense{Source: lexeme, Target: lexeme}
@@ -208,6 +213,21 @@ func (parsed *sentence) matchUnknownToken(index int) {
 		match.Target = &target
 	}
 	parsed.addMatch(match)
+}
+
+// gendersByTitle holds the titles that Gujarati joins to a personal name.
+var gendersByTitle = map[string]morphology.Agreement{"ભાઈ": morphology.Masculine, "બેન": morphology.Feminine, "બહેન": morphology.Feminine}
+
+// classifyName returns an honorific person if the unknown word ends in a title, and otherwise unknownLexeme.
+func classifyName(word string) *morphology.Lexeme {
+	for title, gender := range gendersByTitle {
+		if strings.HasSuffix(word, title) {
+			person := *unknownLexeme
+			person.Tags, person.Agreement = morphology.PersonTag|morphology.HonorificTag, gender&morphology.ThirdPerson
+			return &person
+		}
+	}
+	return unknownLexeme
 }
 
 func (parsed *sentence) addMatch(match unit) {

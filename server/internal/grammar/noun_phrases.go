@@ -67,11 +67,25 @@ func (parsed *sentence) widenPersonAgreement(noun *unit) {
 	noun.agreement |= gender & morphology.Plural & morphology.ThirdPerson & noun.agreement.Project(morphology.Case)
 }
 
-// markVocative marks a person who is named before a comma at the start of a clause.
+// markVocative marks a person who is addressed at the start of a clause.
 func (parsed *sentence) markVocative(current *clause, index int) {
 	noun := &current.units[index]
-	noun.isVocative = (noun.headword == nil || noun.isNoun() && noun.hasTag(morphology.PersonTag)) && parsed.getWord(noun.end) == "," &&
-		current.findFirst((*unit).isNominal) == noun
+	noun.isVocative = (noun.headword == nil || noun.isNoun() && noun.hasTag(morphology.PersonTag)) &&
+		(parsed.getWord(noun.end) == "," || noun.start == 0 && parsed.startsWithAddress(current)) && current.findFirst((*unit).isNominal) == noun
+}
+
+// startsWithAddress reports whether the clause is an intransitive question that has a subject
+// without its first noun: ભાઈ આ બસ જશે?
+func (parsed *sentence) startsWithAddress(current *clause) bool {
+	first, verb := &current.units[0], current.verb
+	if verb == nil || parsed.getWord(verb.end) != "?" || verb.hasTag(morphology.ErgativeTag) || first.postpositions != nil || !first.is(morphology.Noun) {
+		return false
+	}
+	second := &current.units[1]
+	isDefinite := second.is(morphology.Pronoun) || parsed.findReading(second.start, morphology.Pronoun) != nil
+	return isDefinite && current.findFirst(func(candidate *unit) bool {
+		return candidate != first && candidate.isNoun() && candidate.isUnmarkedArgument() && !candidate.hasTag(morphology.PlaceTag|morphology.TimeTag|morphology.UnitTag)
+	}) != nil
 }
 
 // markConjoined marks both nominals of "A and B".
@@ -100,6 +114,9 @@ func (current *clause) findHead(index int, modifier *unit) *unit {
 	for next := index + 1; next < len(current.units); next++ {
 		candidate := &current.units[next]
 		switch {
+		case modifier.is(morphology.Numeral) && !candidate.isNoun() && candidate.hasTag(morphology.UnitTag):
+			// સાત વાગ્યાની બસ
+			return nil
 		case candidate.isNoun() && current.isCompoundModifier(next, modifier):
 		case candidate.isNoun() && agreement.Allows(candidate.agreement),
 			candidate.tense != nil && candidate.Source.HasGender() && agreement.Allows(candidate.Source.Agreement):
@@ -153,7 +170,7 @@ func (current *clause) isInsideNounPhrase(index int) bool {
 // noun: "that shop" rather than "he" and "shop".
 func (parsed *sentence) resolveDemonstrative(current *clause, index int) {
 	pronoun := &current.units[index]
-	if !pronoun.is(morphology.Pronoun) || pronoun.postpositions != nil {
+	if !pronoun.is(morphology.Pronoun) || pronoun.postpositions != nil || current.isPostposedRelative(pronoun) {
 		return
 	}
 	determinerIndex := slices.IndexFunc(pronoun.alternatives, func(alternative unit) bool { return alternative.is(morphology.Determiner) })

@@ -61,6 +61,12 @@ func (parsed *sentence) selectBestMatch() unit {
 		if match.headword != nil && !match.IsReversible {
 			match.score += rareWordScore
 		}
+		if parsed.hidesConjunction(match) {
+			match.score += unlikelyScore
+		}
+		if parsed.isLexicalized(match) {
+			match.score += rareWordScore
+		}
 		if match.outranks(&parsed.matches[bestIndex]) {
 			bestIndex = index
 		}
@@ -109,7 +115,16 @@ func (parsed *sentence) isPlausible(match *unit) bool {
 	previous := parsed.getLastUnit()
 	hidesHead := match.hasTag(morphology.AdverbialTag) && previous != nil && previous.isModifier() &&
 		parsed.findReading(match.start, morphology.Noun) != nil
-	return !isMedialStem && !hidesHead && !parsed.isFragment(match) && !parsed.isLexicalized(match) && !parsed.isModifierHomograph(match)
+	return !isMedialStem && !hidesHead && !parsed.isFragment(match) && !parsed.isLexicalized(match) && !parsed.isModifierHomograph(match) &&
+		!parsed.hidesConjunction(match)
+}
+
+// hidesConjunction reports whether match is a multi-word entry, such as और कुछ, whose first word
+// joins two clauses here.
+func (parsed *sentence) hidesConjunction(match *unit) bool {
+	previous := parsed.getLastUnit()
+	return previous != nil && previous.isFiniteVerb() && match.end > match.start+1 && !match.is(morphology.Conjunction) &&
+		parsed.hasReadingTag(match.start, morphology.CoordinatingTag)
 }
 
 // isFragment reports whether match is only the beginning of a longer match: a negator or the same
@@ -117,6 +132,9 @@ func (parsed *sentence) isPlausible(match *unit) bool {
 func (parsed *sentence) isFragment(match *unit) bool {
 	needsMoreWords := len(parsed.getReadings(match.end)) == 0 || findNegator(parsed.readings[match.start]) != nil ||
 		parsed.hasReadingTag(match.end, morphology.AuxiliaryTag)
+	if previous := parsed.getLastUnit(); previous != nil && previous.isFiniteVerb() && match.is(morphology.Adverb) {
+		needsMoreWords = needsMoreWords || parsed.isTwoWordConjunction(match.start)
+	}
 	for index := range parsed.matches {
 		other := &parsed.matches[index]
 		isSameVerb := match.tense != nil && other.headword == match.headword && len(other.auxiliaries) == len(match.auxiliaries)

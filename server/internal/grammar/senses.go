@@ -16,6 +16,9 @@ const vetoMark = "!"
 // vetoedProximity marks an option that a negated cue excludes.
 const vetoedProximity = -1
 
+// vetoPenalty keeps the selection model from returning to a construction that a cue excludes.
+const vetoPenalty = 10
+
 // selectSenses chooses each unit's construction and lexicon sense. By default, the nearest context cue decides.
 func (parsed *sentence) selectSenses() {
 	for index := range parsed.units {
@@ -69,7 +72,7 @@ func (parsed *sentence) selectConstruction(index int) {
 			continue
 		}
 		proximity := parsed.measureCueProximity(index, alternative.getContext())
-		if proximity == vetoedProximity {
+		if proximity == vetoedProximity || current.hasConstruction(experiencerTag) && parsed.hasDisagreeingSubject(index, alternative) {
 			continue
 		}
 		if defaultIndex == 0 && proximity > 0 {
@@ -78,10 +81,22 @@ func (parsed *sentence) selectConstruction(index int) {
 		options = append(options, option{label: alternative.getID(), end: current.end})
 		alternativeIndexes = append(alternativeIndexes, alternativeIndex)
 	}
+	if defaultIndex > 0 && parsed.measureCueProximity(index, current.getContext()) == vetoedProximity {
+		options[0].penalty = vetoPenalty
+	}
 	parsed.options = options
 	if chosen := parsed.chooseForUnit(index, options, defaultIndex); chosen > 0 {
 		current.swapReading(alternativeIndexes[chosen])
 	}
+}
+
+// hasDisagreeingSubject reports whether verb, a reading of the unit at index, needs a nominative
+// subject and disagrees with the clause's pronoun: આપણે જવાનું છે is a duty and not a prospective.
+func (parsed *sentence) hasDisagreeingSubject(index int, verb *unit) bool {
+	start, _ := parsed.findCueRange(index)
+	return !verb.hasMarkedSubject(verb.Source) && slices.ContainsFunc(parsed.units[start:index], func(candidate unit) bool {
+		return candidate.isParticipant() && candidate.postpositions == nil && !verb.agreement.Allows(candidate.agreement)
+	})
 }
 
 // measureCueProximity returns 0 if no cue occurs in the clause of the unit at index, and otherwise a
@@ -133,11 +148,14 @@ func (parsed *sentence) findCueRange(index int) (start, end int) {
 
 // matchesCue reports whether cue is the lemma or one of the words of candidate. A cue that starts
 // with "#" names a part of speech, a lexical tag or a construction tag; "#nominative" is a person or
-// animal with no postposition, and "#agentive" is one with the Gujarati suffix -એ.
+// animal with no postposition, and "#agentive" is one with the Gujarati suffix -એ. "#comparison"
+// is the start of a gradable predicate.
 func (parsed *sentence) matchesCue(candidate *unit, cue string) bool {
 	switch cue {
 	case "#nominative":
 		return candidate.isUnmarkedArgument() && candidate.isAnimate()
+	case "#comparison":
+		return parsed.isGradablePredicate(candidate.start)
 	case "#agentive":
 		return candidate.getSourcePostposition().isCase(morphology.LocativeCase) && candidate.isAnimate()
 	}
@@ -146,4 +164,26 @@ func (parsed *sentence) matchesCue(candidate *unit, cue string) bool {
 			candidate.tense != nil && candidate.hasConstruction(constructionTagsByName[name])
 	}
 	return candidate.Source.Key == cue || slices.Contains(parsed.words[candidate.start:candidate.end], cue)
+}
+
+// isGradablePredicate reports whether the words from start are a gradable adjective, possibly with
+// degree words and a head noun, before a verb that takes no source argument: बहुत अच्छा घर है.
+func (parsed *sentence) isGradablePredicate(start int) bool {
+	index, _ := slices.BinarySearchFunc(parsed.units, start, func(current unit, start int) int { return current.start - start })
+	hasAdjective := false
+	for end := min(len(parsed.units), index+maxCueDistance); index < end; index++ {
+		switch current := &parsed.units[index]; {
+		case current.tense != nil:
+			return (hasAdjective || parsed.hasReadingTag(current.start, morphology.GradableTag)) &&
+				!current.hasTag(morphology.ErgativeTag|morphology.MotionTag) && current.Source.ObjectMarker == ""
+		case current.postpositions != nil, current.isNominal() && !hasAdjective && !current.hasTag(morphology.UnitTag|morphology.TimeTag):
+			return false
+		case parsed.hasReadingTag(current.start, morphology.GradableTag):
+			hasAdjective = true
+		case current.is(morphology.Adjective), current.is(morphology.Adverb):
+			// In ज़्यादा दूर, the gradable word is only a degree word.
+			hasAdjective = false
+		}
+	}
+	return false
 }

@@ -124,10 +124,17 @@ func (parsed *sentence) isClauseBoundary(index int) bool {
 		return parsed.getWord(index) != hyphen
 	}
 	isTagQuestion := parsed.findReading(index, morphology.Particle) != nil && parsed.isPunctuation(index+1)
-	return isTagQuestion || slices.ContainsFunc(parsed.readings[index], func(reading morphology.Reading) bool {
+	return isTagQuestion || parsed.isTwoWordConjunction(index) || slices.ContainsFunc(parsed.readings[index], func(reading morphology.Reading) bool {
 		return reading.PartOfSpeech == morphology.Conjunction || reading.HasTag(morphology.RelativeTag) ||
 			reading.HasTag(morphology.PersonalTag) && reading.Category == morphology.Base && reading.Agreement.Requires(morphology.ThirdPerson)
 	})
+}
+
+// isTwoWordConjunction reports whether a conjunction such as फिर भी starts at index. One that starts
+// with a negator does not count, because the negator can belong to the previous verb.
+func (parsed *sentence) isTwoWordConjunction(index int) bool {
+	readings := parsed.source.Readings.Child(parsed.words[index]).Child(parsed.getWord(index + 1)).Values()
+	return len(readings) > 0 && readings[0].PartOfSpeech == morphology.Conjunction && findNegator(parsed.readings[index]) == nil
 }
 
 // isNounPhraseStart reports whether a noun that allows agreement follows at index, possibly after
@@ -140,7 +147,7 @@ func (parsed *sentence) isNounPhraseStart(index int, agreement morphology.Agreem
 			return true
 		}
 		modifier := parsed.findReading(index, morphology.Adjective, morphology.Determiner, morphology.Numeral)
-		if modifier == nil || !agreement.Allows(modifier.FormAgreement) {
+		if modifier == nil || parsed.hasReadingTag(index, morphology.CoordinatingTag) || !agreement.Allows(modifier.FormAgreement) {
 			break
 		}
 	}

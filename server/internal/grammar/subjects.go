@@ -56,20 +56,29 @@ const (
 	pronounScore           = 25
 	inheritedAgentScore    = 15
 	compoundModifierScore  = -5
+	inheritedThemeScore    = -7
 	destinationScore       = -10
 	inheritedSubjectScore  = -15
 	measureScore           = -20
+	inheritedThingScore    = -25
 	disagreeingNounScore   = -30
 	impossibleSubjectScore = -100
 )
 
 func (current *clause) findNominativeSubject(previousSubject *unit) {
 	verb, bestScore := current.verb, impossibleSubjectScore
-	isImpersonal := previousSubject != nil && previousSubject.isParticipant() && verb.agreement.Requires(morphology.Neuter&morphology.Singular)
+	isImpersonal := previousSubject != nil && previousSubject.isParticipant() &&
+		(verb.agreement.Requires(morphology.Neuter&morphology.Singular) || verb.hasConstruction(passiveTag)) ||
+		current.hasIndefiniteSubject()
 	if previousSubject != nil && !isImpersonal && !verb.hasConstruction(imperativeTag) && verb.agreement.Allows(ignoreCase(previousSubject.agreement)&morphology.Direct) {
 		current.subject, bestScore = previousSubject, inheritedSubjectScore
-		if verb.Source.HasTag(morphology.ErgativeTag|morphology.MotionTag) && previousSubject.isAnimate() {
+		switch {
+		case !previousSubject.isAnimate():
+			bestScore = inheritedThingScore
+		case verb.hasTag(morphology.ErgativeTag), verb.hasTag(morphology.MotionTag) && (verb.Source.Complement != nil || verb.Target.Complement != nil):
 			bestScore = inheritedAgentScore
+		case verb.hasTag(morphology.MotionTag):
+			bestScore = inheritedThemeScore
 		}
 	}
 	for index := range current.units {
@@ -80,10 +89,19 @@ func (current *clause) findNominativeSubject(previousSubject *unit) {
 	current.isSubjectInherited = current.subject == previousSubject
 }
 
+// hasIndefiniteSubject reports whether a word such as कुछ or क्या directly precedes an
+// intransitive verb that can agree with it.
+func (current *clause) hasIndefiniteSubject() bool {
+	verb, count := current.verb, len(current.units)
+	return count > 1 && current.units[count-2].hasTag(morphology.QuantifierTag) &&
+		!verb.hasTag(morphology.ErgativeTag|morphology.MotionTag|morphology.DitransitiveTag) && !verb.Target.HasTag(morphology.ErgativeTag) &&
+		verb.agreement.Allows(morphology.ThirdPerson&morphology.Singular) && !verb.agreement.Requires(morphology.Feminine)
+}
+
 func (current *clause) scoreSubject(index int) int {
 	candidate, verb := &current.units[index], current.verb
 	switch {
-	case !candidate.isUnmarkedArgument():
+	case !candidate.isUnmarkedArgument(), current.isParticipleAgent(index):
 		return impossibleSubjectScore
 	case candidate.isParticipant():
 		return participantScore
@@ -108,7 +126,9 @@ func (current *clause) scoreSubject(index int) int {
 		}
 		score = destinationScore
 	}
-	if next := &current.units[index+1]; candidate.isNoun() && next.is(morphology.Noun) && !candidate.isAnimate() && !next.isAnimate() {
+	next := &current.units[index+1]
+	hasTitle := candidate.isAnimate() && next.hasTag(morphology.HonorificTag)
+	if candidate.isNoun() && next.is(morphology.Noun) && (hasTitle || !candidate.isAnimate() && !next.isAnimate()) {
 		score += compoundModifierScore
 	}
 	return score
@@ -132,5 +152,22 @@ func (current *clause) isNonfiniteArgument(index int) bool {
 	if next == current.verb || next.tense == nil {
 		return false
 	}
-	return next.hasTag(morphology.ErgativeTag|morphology.MotionTag) || current.findObject(len(current.units)-1) != nil
+	hasLaterMeasure := current.findFirst(func(candidate *unit) bool {
+		return candidate.start > next.start && candidate.isQuantified && candidate.isUnmarkedArgument() && current.verb.agreement.Allows(candidate.agreement)
+	}) != nil
+	return hasLaterMeasure || next.hasTag(morphology.ErgativeTag|morphology.MotionTag) || current.findObject(len(current.units)-1) != nil
+}
+
+// isParticipleAgent reports whether the pronoun at index is the agent of the participle after it,
+// because the finite verb cannot agree with it: તમે આપેલી કેરી ખાટી છે.
+func (current *clause) isParticipleAgent(index int) bool {
+	pronoun, verb := &current.units[index], current.verb
+	if verb == nil || !pronoun.isParticipant() || pronoun.postpositions != nil || verb.hasMarkedSubject(verb.Source) {
+		return false
+	}
+	agreement, participle := pronoun.agreement, &current.units[index+1]
+	if agreement.Requires(morphology.Plural) {
+		agreement &^= morphology.Feminine // A plural pronoun takes neuter agreement for women.
+	}
+	return participle.hasConstruction(attributiveTag) && participle.hasConstruction(stativeTag) && !verb.agreement.Allows(agreement)
 }

@@ -32,6 +32,11 @@ func TestNounPhraseAgreement(t *testing.T) {
 		{"a possessive reaches past a demonstrative", "मेरी यह किताब लाओ", "મારું આ પુસ્તક લાવો"},
 		{"a pronoun before an interrogative is no determiner", "આ કયા તેલમાં બનાવ્યું", "यह किस तेल में बनाया"},
 		{"a Hindi adjective has no feminine plural ending", "નવી ચોપડીઓ", "नई किताबें"},
+		{"a correlative agrees with the relativized noun", "जितना समय है उतना लीजिए", "જેટલો સમય છે એટલો લો"},
+		{"a result agrees with the object of a participle", "कमरा गंदा छोड़कर मत जाइए", "રૂમ ગંદો છોડીને ન જાઓ"},
+		{"an hour does not count the noun", "સાત વાગ્યાની બસ છે", "सात बजे की बस है"},
+		{"an adjective agrees with its omitted head", "यह कमरा छोटा है, दूसरा दीजिए", "આ રૂમ નાનો છે, બીજો આપો"},
+		{"a particle can follow a genitive gerund", "बैठने का भी समय नहीं है", "બેસવાનો પણ સમય નથી"},
 	})
 }
 
@@ -58,6 +63,18 @@ func TestVerbAgreement(t *testing.T) {
 		{"a predicate noun takes the number of the target pronoun", "તું મારો દીકરો છે", "तुम मेरे बेटे हो"},
 		{"the complement of a verb supplies the gender", "હું પાછી આવીશ", "मैं वापस आऊँगी"},
 		{"an infinitive ignores a subject complement", "मुझे डॉक्टर बनना है", "મારે ડૉક્ટર બનવું છે"},
+		{"a pronoun has the gender of its antecedent", "છોકરીએ કહ્યું કે તે આવશે", "लड़की ने कहा कि वह आएगी"},
+		{"a vocative needs no comma", "ભાઈ આ બસ સુરત જશે?", "भाई यह बस सूरत जाएगी?"},
+		{"a predicate agrees with the object of its infinitive subject", "चाय बनाना आसान था", "ચા બનાવવી સહેલી હતી"},
+		{"an indefinite subject blocks the previous subject", "मैं गया लेकिन कुछ नहीं हुआ", "હું ગયો પણ કંઈ ન થયું"},
+		{"a Hindi passive ignores a marked object", "છોકરીને બોલાવવામાં આવી", "लड़की को बुलाया गया"},
+		{"a command keeps the grade of address", "तू आए तो पत्र लिखना", "તું આવે તો પત્ર લખજે"},
+		{"an infix agrees with the complement", "बारिश कम हुई", "વરસાદ ઓછો પડ્યો"},
+		{"a title makes a name honorific", "હેતલબેન આવશે", "हेतलबेन आएँगी"},
+		{"a title heads its noun phrase", "મેનેજર સાહેબ આવશે", "मैनेजर साहब आएँगे"},
+		{"an object pronoun has the gender of its antecedent", "चाबी यहाँ थी, मैंने उसे देखा", "ચાવી અહીં હતી, મેં તેને જોઈ"},
+		{"a relative pronoun has the gender of its antecedent", "एक किताब है जो अच्छी थी", "એક પુસ્તક છે જે સારું હતું"},
+		{"an object outranks the noun of a multi-word verb", "તેણે ગાડી વાપરી", "उसने गाड़ी इस्तेमाल की"},
 	})
 }
 
@@ -82,6 +99,8 @@ func TestCaseTransfer(t *testing.T) {
 		{"a verb shares the object of a participle", "मैंने किताब खरीदकर पढ़ी", "મેં પુસ્તક ખરીદીને વાંચ્યું"},
 		{"a governed dative is not the subject of an obligation", "बहन को बुलाना पड़ेगा", "બહેનને બોલાવવી પડશે"},
 		{"a duration is not an object", "हमें आधा घंटा बैठना है", "અમારે અડધો કલાક બેસવું છે"},
+		{"the agent of a participle is genitive", "તમે લખેલો પત્ર સારો છે", "आपका लिखा हुआ पत्र अच्छा है"},
+		{"an elative is not a governed object", "किताब में से पूछिए", "પુસ્તકમાંથી પૂછો"},
 	})
 }
 
@@ -106,6 +125,12 @@ func TestAmbiguousWords(t *testing.T) {
 		{"conjoined gerunds share their head", "લખવાનો અને ફરવાનો શોખ", "लिखने का और घूमने का शौक"},
 		{"a final stem after an object is a command", "મારો હાથ છોડ", "मेरा हाथ छोड़ो"},
 		{"a postposition can be an adverb", "મારો ભાઈ સાથે આવશે", "मेरा भाई साथ आएगा"},
+		{"a disagreeing pronoun selects the duty reading", "આપણે નીકળવાનું છે", "हमें निकलना है"},
+		{"a listed compound verb beats a vector", "हम लौट आएँगे", "અમે પાછા ફરીશું"},
+		{"a two-word conjunction ends a clause", "उसने कोशिश की फिर भी देर हुई", "તેણે પ્રયત્ન કર્યો છતાં મોડું થયું"},
+		{"a subordinate clause needs no comma", "जब मैं पहुँची बस आई", "જ્યારે હું પહોંચી બસ આવી"},
+		{"a question word can split a multi-word verb", "મોડું કેમ થયું?", "देर क्यों हुई?"},
+		{"a conjunction follows a finite verb", "मैं बैठा और कुछ नहीं बोला", "હું બેઠો અને કંઈ ન બોલ્યો"},
 	})
 }
 
@@ -116,6 +141,7 @@ func TestNegation(t *testing.T) {
 		{"inside a multi-word verb", "मैंने इंतज़ार नहीं किया", "મેં રાહ ન જોઈ"},
 		{"after a particle", "તે આવતો જ નથી", "वह आता ही नहीं"},
 		{"a question tag does not negate", "बैठिए ना", "બેસો ને"},
+		{"after a particle inside a multi-word verb", "उसने फ़ोन भी नहीं किया", "તેણે ફોન પણ ન કર્યો"},
 	})
 }
 

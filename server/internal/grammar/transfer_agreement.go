@@ -61,6 +61,8 @@ func (parsed *sentence) transferDependents(current *clause) {
 			dependent.targetForm = current.findAgentConcord()
 		case dependent.hasTag(morphology.AdverbialTag) && dependent.controller == nil && current.verb != nil:
 			dependent.targetForm = parsed.findComplementConcord(current)
+		case dependent.isIntransitiveGerund() && dependent.hasTag(morphology.MotionTag) && dependent.controller == nil:
+			dependent.targetForm, dependent.dependentForm = concord, current.findAgentConcord()
 		case dependent.isNominal():
 		case dependent.postpositions != nil && (!dependent.isGenitive() || len(dependent.targetPostposition.words) > 0):
 			dependent.targetForm = ignoreCase(parsed.mapAgreement(dependent.agreement)) & morphology.Oblique

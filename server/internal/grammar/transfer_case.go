@@ -16,6 +16,9 @@ const (
 	gujaratiThirdSingular  = "તે"
 )
 
+// hindiGenitive names the postposition that marks the agent of a participle.
+const hindiGenitive = "का"
+
 // transferCase sets the target postposition of every unit.
 func (parsed *sentence) transferCase() {
 	for clauseIndex := range parsed.clauses {
@@ -24,6 +27,9 @@ func (parsed *sentence) transferCase() {
 			parsed.selectPostposition(current, index)
 			parsed.transferReflexive(current, &current.units[index])
 			parsed.transferObjectMarker(current, index)
+			if agent := &current.units[index]; current.isParticipleAgent(index) {
+				agent.targetPostposition, agent.controller = parsed.postpositions.targetsByName[hindiGenitive], current.units[index+1].controller
+			}
 		}
 		parsed.transferSubjectCase(current)
 	}
@@ -111,7 +117,7 @@ func (parsed *sentence) transferObjectMarker(current *clause, verbIndex int) {
 		if source == nil || source.name != verb.Source.ObjectMarker || object == current.subject || !object.isNominal() || object.hasTag(morphology.TimeTag) {
 			continue
 		}
-		if source.isAgreeing && object.controller != verb {
+		if source.isAgreeing && object.controller != verb || source.marker == morphology.InessiveCase && len(source.words) > 1 {
 			continue
 		}
 		object.targetPostposition, object.controller = target, verb
@@ -149,7 +155,7 @@ func (parsed *sentence) findAntecedent(current *clause) *morphology.Lexeme {
 		})
 	}
 	switch {
-	case current.subject == nil && current.verb.hasConstruction(imperativeTag) && current.verb.agreement.Requires(morphology.Singular):
+	case current.subject == nil && current.verb.hasConstruction(imperativeTag) && (current.verb.agreement.Requires(morphology.Singular) || parsed.hasIntimateAddressee(current)):
 		return gujarati.FindHeadword(gujaratiSecondSingular, morphology.Pronoun).Lexeme
 	case current.subject == nil && current.verb.hasConstruction(imperativeTag):
 		return gujarati.FindHeadword(gujaratiSecondPlural, morphology.Pronoun).Lexeme

@@ -141,7 +141,7 @@ func (current *unit) isModifier() bool {
 		return current.isGenitive()
 	}
 	return current.is(morphology.Adjective) || current.is(morphology.Determiner) ||
-		current.is(morphology.Numeral) || current.hasConstruction(attributiveTag)
+		current.is(morphology.Numeral) || current.hasConstruction(attributiveTag|genitiveTag)
 }
 
 // getModifierAgreement returns what a modifier's source form requires of its head.

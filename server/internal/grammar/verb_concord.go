@@ -11,15 +11,25 @@ import (
 func (parsed *sentence) findVerbConcord(current *clause) morphology.Agreement {
 	verb, subject := current.verb, current.subject
 	agreesWithObject, markedObject := verb.hasMarkedSubject(verb.Target), current.findMarkedDirectObject()
+	if subject == nil && markedObject != nil && verb.hasConstruction(passiveTag) {
+		agreesWithObject = true
+	}
 	switch {
 	case subject != nil && !agreesWithObject:
 		return getSubjectConcord(subject, verb)
+	case current.findInfinitiveObject() != nil:
+		return ignoreCase(current.findInfinitiveObject().targetConcord) & morphology.Direct
+	case verb.hasConstruction(imperativeTag) && parsed.hasIntimateAddressee(current):
+		return parsed.mapImperative(morphology.Singular)
 	case verb.hasConstruction(imperativeTag):
 		return parsed.mapImperative(verb.agreement)
 	case !agreesWithObject && !verb.agreement.Allows(morphology.ThirdPerson):
 	case !agreesWithObject && verb.hasConstruction(futureTag) && verb.agreement.Requires(morphology.Plural) && parsed.getWord(verb.end) == "?":
 		return parsed.mapImperative(morphology.Plural)
-	case verb.Target.HasGender() && (agreesWithObject || !verb.Target.HasTag(morphology.ErgativeTag) || verb.auxiliaries != nil):
+	case agreesWithObject && parsed.from == indic.Gujarati && verb.Source.Complement == nil && current.object != nil && verb.hasTag(morphology.ErgativeTag):
+		// An unmarked object outranks the noun of a multi-word verb: गाड़ी इस्तेमाल की.
+		return ignoreCase(current.object.targetConcord) & morphology.Direct
+	case verb.Target.HasGender() && (agreesWithObject || !verb.Target.HasTag(morphology.ErgativeTag) || verb.hasConstruction(passiveTag)):
 		return verb.targetConcord
 	case current.object != nil && (agreesWithObject || verb.hasMarkedSubject(verb.Source)):
 		return ignoreCase(current.object.targetConcord) & morphology.Direct
@@ -33,7 +43,12 @@ func (parsed *sentence) findVerbConcord(current *clause) morphology.Agreement {
 	if verb.Source.HasGender() && verb.agreement.Allows(verb.Source.Agreement&morphology.ThirdPerson) {
 		return parsed.mapAgreement(morphology.AnyAgreement)
 	}
-	return parsed.mapAgreement(verb.agreement.Narrow(parsed.inferOmittedPerson(current)))
+	agreement := verb.agreement.Narrow(parsed.inferOmittedPerson(current))
+	// In કેટલા થશે, only the headless modifier shows the agreement of the omitted subject.
+	if count := len(current.units); count > 1 && current.units[count-2].isModifier() && current.units[count-2].controller == nil {
+		agreement = agreement.Narrow(current.units[count-2].getModifierAgreement() & morphology.Direct)
+	}
+	return parsed.mapAgreement(agreement)
 }
 
 // inferOmittedPerson returns the likeliest person of an omitted subject. One Hindi plural form
@@ -44,7 +59,7 @@ func (parsed *sentence) inferOmittedPerson(current *clause) morphology.Agreement
 	if parsed.isConditionOfCommand(verb) {
 		return morphology.SecondPerson
 	}
-	if !verb.agreement.Allows(morphology.FirstPerson) || verb.agreement.Requires(morphology.FirstPerson) {
+	if !verb.agreement.Allows(morphology.FirstPerson) || verb.agreement.Requires(morphology.FirstPerson) || current.hasIndefiniteSubject() {
 		return morphology.AnyAgreement
 	}
 	if current.offset > 0 {

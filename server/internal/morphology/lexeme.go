@@ -42,7 +42,7 @@ const (
 	TimeTag                          // A point or period of time.
 	PlaceTag                         // A possible destination.
 	UnitTag                          // A unit of measure.
-	QuantifierTag                    // Makes a countable noun plural.
+	QuantifierTag                    // Makes a countable noun plural; on an adverb, marks an indefinite argument.
 	CoordinatingTag                  // Can join two nouns.
 	ReflexiveTag                     // Refers to the subject of its clause.
 	RelativeTag                      // Starts a relative clause or its correlative.
@@ -58,6 +58,7 @@ const (
 	QuestionTag                      // An interrogative determiner, or a particle that ends a yes-or-no question.
 	ProhibitiveTag                   // A negator that occurs only in commands.
 	AuxiliaryTag                     // A verb that is never the main verb.
+	GradableTag                      // An adjective whose ablative argument is a standard of comparison.
 	StandaloneTag                    // Applies only as a whole clause.
 
 	PluralTag     // The lemma itself is a plural.
@@ -79,7 +80,7 @@ var tagsByName = map[string]Tags{
 	"adjective": AdjectiveTag, "preverbal": PreverbalTag, "emphatic": EmphaticTag,
 	"ditransitive": DitransitiveTag, "head": HeadTag, "personal": PersonalTag, "epicene": EpiceneTag, "modal": ModalTag,
 	"relative": RelativeTag, "derived": DerivedTag, "adverbial": AdverbialTag, "question": QuestionTag,
-	"prohibitive": ProhibitiveTag, "auxiliary": AuxiliaryTag,
+	"prohibitive": ProhibitiveTag, "auxiliary": AuxiliaryTag, "gradable": GradableTag,
 }
 
 // FindTag returns the tag with the given name in the tables, or zero.
