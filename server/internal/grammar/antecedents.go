@@ -7,7 +7,7 @@ import (
 	"mitthu/server/internal/morphology"
 )
 
-// linkCorrelative links a headless correlative determiner, or else a third-person subject pronoun, to
+// linkCorrelative links a headless correlative determiner, or else a third-person pronoun, to
 // the noun that the previous clause relativizes. It links a postposed relative pronoun likewise.
 func (parsed *sentence) linkCorrelative(current *clause) {
 	if len(parsed.clauses) == 0 {
@@ -20,15 +20,17 @@ func (parsed *sentence) linkCorrelative(current *clause) {
 	if relative == nil || relative.controller == nil {
 		return
 	}
-	correlative, subject := current.findFirst(isRelativeDeterminer), current.subject
-	switch {
-	case correlative != nil:
+	if correlative := current.findFirst(isRelativeDeterminer); correlative != nil {
 		if correlative.controller == nil && correlative.agreement.Allows(relative.controller.agreement) {
 			correlative.controller = relative.controller
 		}
-	case subject != nil && subject.is(morphology.Pronoun) && !subject.isParticipant() &&
-		subject.agreement.Allows(relative.controller.agreement.Project(morphology.Gender)):
-		subject.antecedent = relative.controller
+		return
+	}
+	pronoun := current.findFirst(func(candidate *unit) bool {
+		return candidate.is(morphology.Pronoun) && candidate.isUnmarkedArgument() && !candidate.isParticipant()
+	})
+	if pronoun != nil && pronoun.agreement.Allows(relative.controller.agreement.Project(morphology.Gender)) {
+		pronoun.antecedent = relative.controller
 	}
 }
 
@@ -99,11 +101,29 @@ func (parsed *sentence) inheritPronounGender(pronoun *unit) {
 		return
 	}
 	if antecedent.agreement.Requires(morphology.Feminine) || antecedent.Source.Agreement.Requires(morphology.Feminine) {
+		if pronoun.agreement.Requires(morphology.Neuter & morphology.Plural) {
+			pronoun.agreement = pronoun.Source.Agreement & morphology.Plural // The honorific form for a woman.
+		}
 		pronoun.agreement = pronoun.agreement.Narrow(morphology.Feminine)
 	}
 	if antecedent.hasTag(morphology.HonorificTag) {
 		pronoun.agreement = pronoun.agreement.Narrow(morphology.Plural)
 	}
+}
+
+// findCommandAddressee returns the person whom the previous clause names as the recipient of the
+// reported command in current, or nil: पापा से कहो कि आ जाएँ.
+func (parsed *sentence) findCommandAddressee(current *clause) *unit {
+	if len(parsed.clauses) == 0 || !current.verb.hasConstruction(hortativeTag) || !current.units[0].is(morphology.Conjunction) {
+		return nil
+	}
+	previous := &parsed.clauses[len(parsed.clauses)-1]
+	if previous.verb == nil || !previous.verb.hasConstruction(imperativeTag) {
+		return nil
+	}
+	return previous.findFirst(func(candidate *unit) bool {
+		return candidate.isAnimate() && !candidate.isParticipant() && candidate.postpositions != nil && !candidate.isGenitive()
+	})
 }
 
 // hasIntimateAddressee reports whether the translation addresses anyone as તું.
@@ -117,11 +137,11 @@ func (parsed *sentence) hasIntimateAddressee(current *clause) bool {
 	return false
 }
 
-// findOmittedObject returns the object of the previous clause if the sentence's last verb agrees with
+// findOmittedObject returns the topic of the previous clause if the sentence's last verb agrees with
 // it: मैंने चाय बनाई पर उसने नहीं पी.
 func (parsed *sentence) findOmittedObject(current *clause) *unit {
 	verb := current.verb
-	needsObject := verb.hasConstruction(perfectiveTag) && verb.isTransitive(verb.Source) && verb.Source.Complement == nil &&
+	needsObject := verb.hasMarkedSubject(verb.Source) && (verb.isTransitive(verb.Source) || verb.hasTag(morphology.ErgativeTag)) && verb.Source.Complement == nil &&
 		!verb.hasTag(morphology.DitransitiveTag) && current.findMarkedDirectObject() == nil
 	// Indefinite objects such as कुछ and क्या are adverbs in the lexicon.
 	hasAdverb := current.findFirst(func(candidate *unit) bool { return candidate.is(morphology.Adverb) }) != nil
@@ -130,6 +150,9 @@ func (parsed *sentence) findOmittedObject(current *clause) *unit {
 	}
 	previous := &parsed.clauses[len(parsed.clauses)-1]
 	object := cmp.Or(previous.object, previous.verb)
+	if topic := parsed.findPreviousTopic(); topic != nil && !topic.isAnimate() {
+		object = topic
+	}
 	if object == nil || !object.Source.HasGender() || !verb.agreement.Allows(object.Source.Agreement) {
 		return nil
 	}

@@ -35,12 +35,15 @@ func (parsed *sentence) parseClauses() {
 		}
 		parsed.parseNounPhrases(&current)
 		if current.verb != nil {
-			current.assignRoles(previousSubject)
+			current.assignRoles(cmp.Or(parsed.findCommandAddressee(&current), previousSubject))
 			previousSubject = current.subject
 			parsed.linkCorrelative(&current)
 			parsed.linkObjectPronoun(&current)
 			parsed.inheritPronounGender(current.subject)
 			current.object = cmp.Or(current.object, parsed.findOmittedObject(&current))
+		}
+		if current.verb == nil && len(parsed.clauses) > 0 && !current.units[0].isConnective() {
+			parsed.clauses[len(parsed.clauses)-1].adoptPostverbalArguments(current)
 		}
 		current.linkPredicates(previousSubject)
 		parsed.linkEllipticalModifiers(&current)
@@ -72,6 +75,27 @@ func (current *clause) assignRoles(previousSubject *unit) {
 	if controller != nil && !verb.hasConstruction(imperativeTag) && !controller.isConjoined {
 		controller.agreement = controller.agreement.Narrow(morphology.Direct).Narrow(verb.agreement).Narrow((verb.agreement & morphology.Direct).Project(morphology.Number))
 	}
+}
+
+// adoptPostverbalArguments fills the clause's missing roles from remainder, the verbless rest of the
+// sentence: कब खुलती है यह दुकान?
+func (current *clause) adoptPostverbalArguments(remainder clause) {
+	verb := current.verb
+	if verb == nil || verb.hasConstruction(imperativeTag) {
+		return
+	}
+	remainder.verb = verb
+	subject, argument := remainder.findMarkedSubject(), remainder.findFirst(func(candidate *unit) bool {
+		return candidate.isUnmarkedArgument() && !candidate.hasTag(morphology.TimeTag|morphology.UnitTag) && verb.agreement.Allows(candidate.agreement)
+	})
+	if verb.hasMarkedSubject(verb.Source) {
+		current.object = cmp.Or(current.object, argument)
+	} else if subject == nil && argument != nil {
+		subject, argument.agreement = argument, argument.agreement&verb.agreement
+	}
+	current.subject = cmp.Or(current.subject, subject)
+	current.isSubjectInherited = current.isSubjectInherited && current.subject != subject
+	current.linkPredicates(nil)
 }
 
 // findObject returns the unmarked object of the verb at verbIndex, or nil.

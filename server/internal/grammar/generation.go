@@ -10,6 +10,12 @@ import (
 	"mitthu/server/internal/morphology"
 )
 
+// Gujarati has one negator before the verb and another after it: ન આવ્યો, આવ્યો જ નહીં.
+const (
+	gujaratiPreverbalNegator = "ન"
+	gujaratiFinalNegator     = "નહીં"
+)
+
 // generateSentence returns the grammar's own translation, without the decoder.
 func (parsed *sentence) generateSentence() []string {
 	var words []string
@@ -126,7 +132,11 @@ func generateVerbGroup(verb *unit, form morphology.Agreement) []string {
 		}
 	}
 	if slots[0].isNegator {
-		words = slices.Insert(words, negatorIndex, slots[0].generateWord(nil, form))
+		negator := slots[0].generateWord(nil, form)
+		if negatorIndex == len(words) && negator == gujaratiPreverbalNegator {
+			negator = gujaratiFinalNegator
+		}
+		words = slices.Insert(words, negatorIndex, negator)
 	}
 	return joinHyphens(words)
 }

@@ -118,6 +118,9 @@ func (parsed *sentence) isNounLikelier(noun *morphology.Reading, verb *unit) boo
 	case previous != nil && previous.isGenitive():
 		// मेरा खाता है
 		return previous.getModifierAgreement().Allows(noun.Agreement & noun.FormAgreement)
+	case previous != nil && previous.is(morphology.Numeral) && verb.hasConstruction(imperativeTag) && noun.FormAgreement.Allows(morphology.Plural):
+		// दो तौलिए
+		return true
 	case !isLemma || verb.headword == nil:
 		return false
 	case verb.particle != nil && verb.auxiliaries != nil:

@@ -119,11 +119,11 @@ func (parsed *sentence) matchTenses(cursor verbCursor, paradigm morphology.Parad
 		if next.headword != nil {
 			match.Sense = next.headword.Senses[0]
 		}
-		// In પાછી આવીશ, only the complement shows the subject's gender.
+		// In પાછી આવીશ, only the complement shows the subject's gender and number.
 		if match.hasTag(morphology.AdjectiveTag) && !match.hasTag(morphology.ErgativeTag) {
 			complement := match.Source.Complement.FindAgreement(parsed.words[match.start], morphology.Base)
-			if complement != 0 && complement.Requires(morphology.Feminine) {
-				match.formAgreement = match.formAgreement.Narrow(morphology.Feminine)
+			if match.isFiniteVerb() && !match.hasMarkedSubject(match.Source) {
+				match.formAgreement = match.formAgreement.Narrow(complement & morphology.Direct)
 			}
 		}
 		// Inside a clause, a bare stem is a participle and not a command.
@@ -178,13 +178,13 @@ func (parsed *sentence) skipInterruption(cursor *verbCursor) bool {
 }
 
 // consumeTrailingNegator takes a negator after the verb, unless it belongs to a following verb or
-// is a question tag.
+// conjunction, or is a question tag.
 func (parsed *sentence) consumeTrailingNegator(cursor *verbCursor) {
 	next := *cursor
 	for next.negator == "" && parsed.skipInterruption(&next) {
 		negator := findNegator(parsed.getReadings(next.end - 1))
 		isBeforeVerb := !parsed.isClauseBoundary(next.end) && parsed.findReading(next.end, morphology.Verb) != nil
-		if negator != nil && !negator.HasTag(morphology.PreverbalTag) && !isBeforeVerb {
+		if negator != nil && !negator.HasTag(morphology.PreverbalTag) && !isBeforeVerb && !parsed.isTwoWordConjunction(next.end-1) {
 			*cursor = next
 		}
 	}
@@ -203,11 +203,13 @@ func (parsed *sentence) allowsPosition(tense *construction, end int, agreement m
 		isStem := func(reading morphology.Reading) bool { return reading.Category == tense.source.getOpenCategory() }
 		return isConjoined && slices.ContainsFunc(parsed.getReadings(end+1), isStem) && parsed.hasReadingTag(end+2, morphology.ModalTag)
 	case tense.tags&medialTag != 0:
-		return !parsed.isClauseBoundary(end)
+		return !parsed.isClauseBoundary(end) && parsed.hasLaterVerb(end)
 	case tense.tags&attributiveTag != 0:
 		// Before a noun, की is the genitive and not a participle of करना.
 		isGenitive := len(tense.source.slots) == 1 && parsed.source.CaseMarkers.FindAgreement(parsed.words[end-1], morphology.GenitiveCase) != 0
-		return !isGenitive && parsed.isNounPhraseStart(end, agreement)
+		// In લેતા જજો, the last word is a command and not a plural noun.
+		precedesCommand := end == parsed.findLastWordIndex() && parsed.hasCategory(end, imperativeCategories) && parsed.from == indic.Gujarati
+		return !isGenitive && !precedesCommand && parsed.isNounPhraseStart(end, agreement)
 	}
 	return true
 }

@@ -14,6 +14,9 @@ func (parsed *sentence) parseNounPhrases(current *clause) {
 			parsed.widenPersonAgreement(&current.units[index])
 			parsed.markVocative(current, index)
 			current.markConjoined(index)
+			if noun := &current.units[index]; current.verb != nil && !current.verb.agreement.Allows(noun.agreement&morphology.Direct) && current.isAdverbialNoun(noun) {
+				noun.agreement &= morphology.Singular
+			}
 		}
 	}
 	for index := range current.units {
@@ -43,7 +46,7 @@ func (parsed *sentence) parseNounPhrases(current *clause) {
 	}
 }
 
-// isAdverbialNoun reports whether noun is a destination whose modifier is in the oblique singular,
+// isAdverbialNoun reports whether noun is a destination in the oblique singular,
 // which looks like the plural: अपने घर जाओ.
 func (current *clause) isAdverbialNoun(noun *unit) bool {
 	singular := noun.agreement & morphology.Singular
@@ -70,8 +73,12 @@ func (parsed *sentence) widenPersonAgreement(noun *unit) {
 // markVocative marks a person who is addressed at the start of a clause.
 func (parsed *sentence) markVocative(current *clause, index int) {
 	noun := &current.units[index]
+	end := noun.end
+	if parsed.findReading(end, morphology.Particle) != nil && !parsed.hasReadingTag(end, morphology.EmphaticTag) {
+		end++
+	}
 	noun.isVocative = (noun.headword == nil || noun.isNoun() && noun.hasTag(morphology.PersonTag)) &&
-		(parsed.getWord(noun.end) == "," || noun.start == 0 && parsed.startsWithAddress(current)) && current.findFirst((*unit).isNominal) == noun
+		(parsed.getWord(end) == "," || noun.start == 0 && parsed.startsWithAddress(current)) && current.findFirst((*unit).isNominal) == noun
 }
 
 // startsWithAddress reports whether the clause is an intransitive question that has a subject
@@ -114,7 +121,7 @@ func (current *clause) findHead(index int, modifier *unit) *unit {
 	for next := index + 1; next < len(current.units); next++ {
 		candidate := &current.units[next]
 		switch {
-		case modifier.is(morphology.Numeral) && !candidate.isNoun() && candidate.hasTag(morphology.UnitTag):
+		case modifier.is(morphology.Numeral) && !candidate.isNoun() && (candidate.hasTag(morphology.UnitTag) || candidate.is(morphology.Numeral) && candidate.isGenitive()):
 			// સાત વાગ્યાની બસ
 			return nil
 		case candidate.isNoun() && current.isCompoundModifier(next, modifier):

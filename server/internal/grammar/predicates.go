@@ -22,16 +22,21 @@ func (current *clause) linkPredicates(previousSubject *unit) {
 		if !predicate.isModifier() || isGerundSubject {
 			continue
 		}
+		if index > 0 && current.precedesTransitiveParticiple(index) && current.units[index-1].getSourcePostposition().isCase(morphology.DativeCase) && predicate.is(morphology.Adjective) {
+			// बच्चों को अकेला छोड़कर
+			predicate.controller = &current.units[index-1]
+			continue
+		}
 		controller := current.subject
 		switch {
-		case current.findResultObject(index) != nil:
-			controller = current.findResultObject(index)
+		case current.precedesTransitiveParticiple(index) && current.findObject(index+1) != nil:
+			controller = current.findObject(index + 1)
 		case current.verb == nil:
 			controller = cmp.Or(current.findFirst((*unit).isUnmarkedArgument), previousSubject)
 		case current.findInfinitiveObject() != nil:
 			predicate.controller = current.findInfinitiveObject()
 			continue
-		case controller == nil || controller.postpositions != nil || current.verb.hasTag(morphology.ErgativeTag) && !current.verb.hasConstruction(passiveTag):
+		case controller == nil || controller.postpositions != nil || current.verb.hasTag(morphology.ErgativeTag|morphology.DitransitiveTag) && !current.verb.hasConstruction(passiveTag):
 			controller = current.object
 		}
 		if controller != nil && predicate.getModifierAgreement().Allows(controller.agreement) {
@@ -41,14 +46,14 @@ func (current *clause) linkPredicates(previousSubject *unit) {
 	}
 }
 
-// findResultObject returns the object of a nonfinite transitive verb that follows the modifier at
-// index, or nil: नल खुला छोड़कर.
-func (current *clause) findResultObject(index int) *unit {
-	next := index + 1
-	if next == len(current.units) || !current.units[next].hasConstruction(nonfiniteTag) || !current.units[next].hasTag(morphology.ErgativeTag) {
-		return nil
+// precedesTransitiveParticiple reports whether the modifier at index can describe the object of a
+// nonfinite verb that follows it: नल खुला छोड़कर.
+func (current *clause) precedesTransitiveParticiple(index int) bool {
+	if index+1 == len(current.units) {
+		return false
 	}
-	return current.findObject(next)
+	verb := &current.units[index+1]
+	return verb.hasConstruction(nonfiniteTag) && verb.hasTag(morphology.ErgativeTag) && !verb.hasTag(morphology.DitransitiveTag)
 }
 
 // findInfinitiveObject returns the object of an infinitive that is the clause's subject, or nil. A
@@ -62,4 +67,15 @@ func (current *clause) findInfinitiveObject() *unit {
 		return nil
 	}
 	return infinitive.controller
+}
+
+// inferVerbAgreement returns the agreement of the finite verb, narrowed by a headless modifier before
+// it. In કેટલા થશે, only the modifier shows the agreement of the omitted subject.
+func (current *clause) inferVerbAgreement() morphology.Agreement {
+	if count := len(current.units); count > 1 {
+		if modifier := &current.units[count-2]; modifier.isModifier() && modifier.controller == nil {
+			return current.verb.agreement.Narrow(modifier.getModifierAgreement() & morphology.Direct)
+		}
+	}
+	return current.verb.agreement
 }

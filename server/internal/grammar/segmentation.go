@@ -119,12 +119,15 @@ func (parsed *sentence) isPlausible(match *unit) bool {
 		!parsed.hidesConjunction(match)
 }
 
-// hidesConjunction reports whether match is a multi-word entry, such as और कुछ, whose first word
-// joins two clauses here.
+// hidesConjunction reports whether the first word of match joins two clauses here, although match
+// reads it as a particle (પણ) or as part of a multi-word entry (और कुछ).
 func (parsed *sentence) hidesConjunction(match *unit) bool {
 	previous := parsed.getLastUnit()
-	return previous != nil && previous.isFiniteVerb() && match.end > match.start+1 && !match.is(morphology.Conjunction) &&
-		parsed.hasReadingTag(match.start, morphology.CoordinatingTag)
+	if previous == nil || !previous.isFiniteVerb() || match.is(morphology.Conjunction) || parsed.findReading(match.start, morphology.Conjunction) == nil {
+		return false
+	}
+	return match.hasTag(morphology.EmphaticTag) && parsed.hasLaterVerb(match.end) ||
+		match.end > match.start+1 && parsed.hasReadingTag(match.start, morphology.CoordinatingTag)
 }
 
 // isFragment reports whether match is only the beginning of a longer match: a negator or the same
@@ -138,7 +141,10 @@ func (parsed *sentence) isFragment(match *unit) bool {
 	for index := range parsed.matches {
 		other := &parsed.matches[index]
 		isSameVerb := match.tense != nil && other.headword == match.headword && len(other.auxiliaries) == len(match.auxiliaries)
-		if other.end > match.end && (needsMoreWords || isSameVerb) {
+		// तुम लोग
+		isSamePronoun := match.isParticipant() && other.isParticipant() && other.headword != match.headword &&
+			(other.postpositions != nil || parsed.findReading(match.end, morphology.Noun) != nil)
+		if other.end > match.end && (needsMoreWords || isSameVerb || isSamePronoun) {
 			return true
 		}
 	}

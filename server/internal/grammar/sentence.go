@@ -18,7 +18,10 @@ const (
 	negativePast    morphology.Category = "negative-past"
 )
 
-var copulaCategories = []morphology.Category{"present", "past", negativePresent, negativePast}
+var (
+	copulaCategories     = []morphology.Category{"present", "past", negativePresent, negativePast}
+	imperativeCategories = []morphology.Category{"imperative", "future-imperative"}
+)
 
 // sentence is the state of the analysis of one sentence.
 type sentence struct {
@@ -131,10 +134,13 @@ func (parsed *sentence) isClauseBoundary(index int) bool {
 }
 
 // isTwoWordConjunction reports whether a conjunction such as फिर भी starts at index. One that starts
-// with a negator does not count, because the negator can belong to the previous verb.
+// with a negator counts only after a command (करो नहीं तो), because it can negate any other verb.
 func (parsed *sentence) isTwoWordConjunction(index int) bool {
-	readings := parsed.source.Readings.Child(parsed.words[index]).Child(parsed.getWord(index + 1)).Values()
-	return len(readings) > 0 && readings[0].PartOfSpeech == morphology.Conjunction && findNegator(parsed.readings[index]) == nil
+	readings := parsed.source.Readings.Child(parsed.getWord(index)).Child(parsed.getWord(index + 1)).Values()
+	if len(readings) == 0 || readings[0].PartOfSpeech != morphology.Conjunction {
+		return false
+	}
+	return findNegator(parsed.readings[index]) == nil || parsed.hasCategory(index-1, imperativeCategories)
 }
 
 // isNounPhraseStart reports whether a noun that allows agreement follows at index, possibly after
@@ -155,9 +161,25 @@ func (parsed *sentence) isNounPhraseStart(index int, agreement morphology.Agreem
 }
 
 func (parsed *sentence) isCopula(index int) bool {
+	return parsed.hasCategory(index, copulaCategories)
+}
+
+// hasCategory reports whether a reading of the word at index is in one of categories.
+func (parsed *sentence) hasCategory(index int, categories []morphology.Category) bool {
 	return slices.ContainsFunc(parsed.getReadings(index), func(reading morphology.Reading) bool {
-		return slices.Contains(copulaCategories, reading.Category)
+		return slices.Contains(categories, reading.Category)
 	})
+}
+
+// hasLaterVerb reports whether a word from start on, within one clause's length, can be a verb. An
+// unknown word can.
+func (parsed *sentence) hasLaterVerb(start int) bool {
+	for index := start; index < min(len(parsed.words), start+maxClauseUnitCount); index++ {
+		if parsed.findReading(index, morphology.Verb) != nil || len(parsed.readings[index]) == 0 && parsed.isSourceWord(index) {
+			return true
+		}
+	}
+	return false
 }
 
 func (parsed *sentence) endsInCopula() bool {

@@ -66,20 +66,9 @@ const (
 )
 
 func (current *clause) findNominativeSubject(previousSubject *unit) {
-	verb, bestScore := current.verb, impossibleSubjectScore
-	isImpersonal := previousSubject != nil && previousSubject.isParticipant() &&
-		(verb.agreement.Requires(morphology.Neuter&morphology.Singular) || verb.hasConstruction(passiveTag)) ||
-		current.hasIndefiniteSubject()
-	if previousSubject != nil && !isImpersonal && !verb.hasConstruction(imperativeTag) && verb.agreement.Allows(ignoreCase(previousSubject.agreement)&morphology.Direct) {
-		current.subject, bestScore = previousSubject, inheritedSubjectScore
-		switch {
-		case !previousSubject.isAnimate():
-			bestScore = inheritedThingScore
-		case verb.hasTag(morphology.ErgativeTag), verb.hasTag(morphology.MotionTag) && (verb.Source.Complement != nil || verb.Target.Complement != nil):
-			bestScore = inheritedAgentScore
-		case verb.hasTag(morphology.MotionTag):
-			bestScore = inheritedThemeScore
-		}
+	bestScore := current.scoreInheritedSubject(previousSubject)
+	if bestScore > impossibleSubjectScore {
+		current.subject = previousSubject
 	}
 	for index := range current.units {
 		if score := current.scoreSubject(index); score > bestScore {
@@ -87,6 +76,25 @@ func (current *clause) findNominativeSubject(previousSubject *unit) {
 		}
 	}
 	current.isSubjectInherited = current.subject == previousSubject
+}
+
+// scoreInheritedSubject scores candidate, the subject of the previous clause, which can be nil.
+func (current *clause) scoreInheritedSubject(candidate *unit) int {
+	verb := current.verb
+	switch {
+	case candidate == nil, verb.hasConstruction(imperativeTag), current.hasIndefiniteSubject(),
+		!verb.agreement.Allows(ignoreCase(candidate.agreement) & morphology.Direct),
+		candidate.isParticipant() && (verb.agreement.Requires(morphology.Neuter&morphology.Singular) || verb.hasConstruction(passiveTag)),
+		!candidate.isAnimate() && !current.inferVerbAgreement().Allows(ignoreCase(candidate.agreement)):
+		return impossibleSubjectScore
+	case !candidate.isAnimate():
+		return inheritedThingScore
+	case verb.hasTag(morphology.ErgativeTag), verb.hasTag(morphology.MotionTag) && (verb.Source.Complement != nil || verb.Target.Complement != nil):
+		return inheritedAgentScore
+	case verb.hasTag(morphology.MotionTag):
+		return inheritedThemeScore
+	}
+	return inheritedSubjectScore
 }
 
 // hasIndefiniteSubject reports whether a word such as कुछ or क्या directly precedes an
@@ -107,7 +115,7 @@ func (current *clause) scoreSubject(index int) int {
 		return participantScore
 	case !candidate.isAnimate() && candidate.isNoun() && current.isNonfiniteArgument(index):
 		return impossibleSubjectScore
-	case verb.hasConstruction(imperativeTag):
+	case verb.hasConstruction(imperativeTag), !verb.agreement.Allows(morphology.ThirdPerson) && !candidate.isAnimate():
 		return impossibleSubjectScore
 	case !candidate.isConjoined && !verb.agreement.Allows(candidate.agreement&morphology.Direct):
 		return scoreDisagreeingSubject(candidate, verb)
@@ -121,7 +129,8 @@ func (current *clause) scoreSubject(index int) int {
 	case candidate.is(morphology.Pronoun):
 		score = pronounScore
 	case candidate.hasTag(morphology.PlaceTag) && verb.hasTag(morphology.MotionTag):
-		if verb.hasTag(morphology.DerivedTag) {
+		// In घर चलते हैं, nothing but the verb would make the noun plural.
+		if verb.hasTag(morphology.DerivedTag) || candidate.agreement.Allows(morphology.Singular&morphology.Direct) && !verb.agreement.Allows(morphology.Singular&morphology.Direct) {
 			return impossibleSubjectScore
 		}
 		score = destinationScore

@@ -75,6 +75,14 @@ func TestVerbAgreement(t *testing.T) {
 		{"an object pronoun has the gender of its antecedent", "चाबी यहाँ थी, मैंने उसे देखा", "ચાવી અહીં હતી, મેં તેને જોઈ"},
 		{"a relative pronoun has the gender of its antecedent", "एक किताब है जो अच्छी थी", "એક પુસ્તક છે જે સારું હતું"},
 		{"an object outranks the noun of a multi-word verb", "તેણે ગાડી વાપરી", "उसने गाड़ी इस्तेमाल की"},
+		{"an obligation agrees with its omitted object", "बस पुरानी है, बदलनी पड़ेगी", "બસ જૂની છે, બદલવી પડશે"},
+		{"a feminine prohibitive is intimate", "ત્યાં જતી નહીં", "वहाँ मत जाना"},
+		{"a subject can follow its verb", "ક્યારે આવશે આ બસ?", "कब आएगी यह बस?"},
+		{"an agent and its object can follow their verb", "कब लिखी आपने यह किताब?", "ક્યારે લખ્યું તમે આ પુસ્તક?"},
+		{"a destination is not a plural subject", "घर जाएँगे", "ઘરે જઈશું"},
+		{"a plural pronoun for things is not personal", "जो केले यहाँ थे वे अच्छे थे", "જે કેળાં અહીં હતાં તે સારાં હતાં"},
+		{"a reported command agrees with its addressee", "પપ્પાને કહો કે અહીં બેસે", "पापा से कहिए कि यहाँ बैठें"},
+		{"conjoined objects are not a first-person subject", "દૂધ અને ચાદરો લઈશું", "दूध और चादरें लेंगे"},
 	})
 }
 
@@ -131,6 +139,7 @@ func TestAmbiguousWords(t *testing.T) {
 		{"a subordinate clause needs no comma", "जब मैं पहुँची बस आई", "જ્યારે હું પહોંચી બસ આવી"},
 		{"a question word can split a multi-word verb", "મોડું કેમ થયું?", "देर क्यों हुई?"},
 		{"a conjunction follows a finite verb", "मैं बैठा और कुछ नहीं बोला", "હું બેઠો અને કંઈ ન બોલ્યો"},
+		{"a noun follows a numeral", "दो तौलिए और एक साबुन", "બે ટુવાલ અને એક સાબુ"},
 	})
 }
 
@@ -142,6 +151,9 @@ func TestNegation(t *testing.T) {
 		{"after a particle", "તે આવતો જ નથી", "वह आता ही नहीं"},
 		{"a question tag does not negate", "बैठिए ना", "બેસો ને"},
 		{"after a particle inside a multi-word verb", "उसने फ़ोन भी नहीं किया", "તેણે ફોન પણ ન કર્યો"},
+		{"a conjunction after a command does not negate", "बैठो नहीं तो गिरोगे", "બેસો નહીં તો પડશો"},
+		{"a Gujarati conjunction after a command does not negate", "બેસો નહીં તો પડશો", "बैठिए नहीं तो गिरेंगे"},
+		{"a final Gujarati negator has its full form", "वह आया ही नहीं", "તે આવ્યો જ નહીં"},
 	})
 }
 

@@ -10,6 +10,8 @@ func (parsed *sentence) transferAgreement() {
 	for index := range parsed.clauses {
 		parsed.transferControllers(&parsed.clauses[index])
 		parsed.clauses[index].transferPredicateNumber()
+	}
+	for index := range parsed.clauses {
 		parsed.transferDependents(&parsed.clauses[index])
 	}
 }
@@ -73,6 +75,10 @@ func (parsed *sentence) transferDependents(current *clause) {
 }
 
 func (parsed *sentence) transferPronoun(pronoun *unit) {
+	// The Gujarati plural તેઓ refers only to people.
+	if parsed.from == indic.Hindi && pronoun.hasTag(morphology.PersonalTag) && pronoun.antecedent != nil && !pronoun.antecedent.isAnimate() {
+		pronoun.Target = parsed.target.FindHeadword(gujaratiThirdSingular, morphology.Pronoun).Lexeme
+	}
 	agreement := pronoun.Target.Agreement.Narrow(pronoun.agreement.Resolve(morphology.Number))
 	gender := pronoun.agreement.Resolve(morphology.Gender)
 	switch {
@@ -178,7 +184,7 @@ func (parsed *sentence) mapAgreement(source morphology.Agreement) morphology.Agr
 
 // mapImperative carries politeness over: Hindi has three grades of address, and Gujarati has two.
 func (parsed *sentence) mapImperative(source morphology.Agreement) morphology.Agreement {
-	isPolite := source.Allows(morphology.Plural)
+	isPolite := source.Requires(morphology.Plural) || source.Allows(morphology.Plural) && !source.Requires(morphology.Feminine)
 	switch {
 	case parsed.from == indic.Hindi && !isPolite:
 		return morphology.SecondPerson & morphology.Singular

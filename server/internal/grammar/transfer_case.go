@@ -31,7 +31,9 @@ func (parsed *sentence) transferCase() {
 				agent.targetPostposition, agent.controller = parsed.postpositions.targetsByName[hindiGenitive], current.units[index+1].controller
 			}
 		}
-		parsed.transferSubjectCase(current)
+	}
+	for index := range parsed.clauses {
+		parsed.transferSubjectCase(&parsed.clauses[index])
 	}
 }
 
@@ -117,7 +119,7 @@ func (parsed *sentence) transferObjectMarker(current *clause, verbIndex int) {
 		if source == nil || source.name != verb.Source.ObjectMarker || object == current.subject || !object.isNominal() || object.hasTag(morphology.TimeTag) {
 			continue
 		}
-		if source.isAgreeing && object.controller != verb || source.marker == morphology.InessiveCase && len(source.words) > 1 {
+		if source.isAgreeing && object.controller != verb || len(source.words) > 1 && !source.isMarkerOptional {
 			continue
 		}
 		object.targetPostposition, object.controller = target, verb

@@ -43,12 +43,7 @@ func (parsed *sentence) findVerbConcord(current *clause) morphology.Agreement {
 	if verb.Source.HasGender() && verb.agreement.Allows(verb.Source.Agreement&morphology.ThirdPerson) {
 		return parsed.mapAgreement(morphology.AnyAgreement)
 	}
-	agreement := verb.agreement.Narrow(parsed.inferOmittedPerson(current))
-	// In કેટલા થશે, only the headless modifier shows the agreement of the omitted subject.
-	if count := len(current.units); count > 1 && current.units[count-2].isModifier() && current.units[count-2].controller == nil {
-		agreement = agreement.Narrow(current.units[count-2].getModifierAgreement() & morphology.Direct)
-	}
-	return parsed.mapAgreement(agreement)
+	return parsed.mapAgreement(verb.agreement.Narrow(parsed.inferOmittedPerson(current)).Narrow(current.inferVerbAgreement()))
 }
 
 // inferOmittedPerson returns the likeliest person of an omitted subject. One Hindi plural form
