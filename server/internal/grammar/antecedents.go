@@ -158,3 +158,16 @@ func (parsed *sentence) findOmittedObject(current *clause) *unit {
 	}
 	return object
 }
+
+// findSharedObject returns the marked object of the previous clause if current is a perfective with
+// no argument of its own: उसने मुझे देखा पर नहीं पहचाना.
+func (parsed *sentence) findSharedObject(current *clause) *unit {
+	if len(parsed.clauses) == 0 || !current.verb.hasConstruction(perfectiveTag) {
+		return nil
+	}
+	previous := &parsed.clauses[len(parsed.clauses)-1]
+	if previous.verb == nil || current.findFirst(func(candidate *unit) bool { return !candidate.isConnective() }) != current.verb {
+		return nil
+	}
+	return previous.findMarkedDirectObject()
+}

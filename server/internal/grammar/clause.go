@@ -18,6 +18,8 @@ type clause struct {
 	// Any of these can be nil. subject can belong to an earlier clause.
 	verb, subject, object *unit
 	isSubjectInherited    bool
+	// sharedObject is the marked object of the previous clause, if this clause is a conjoined verb.
+	sharedObject *unit
 }
 
 // parseClauses divides the units into clauses and finds what each unit agrees with.
@@ -41,6 +43,7 @@ func (parsed *sentence) parseClauses() {
 			parsed.linkObjectPronoun(&current)
 			parsed.inheritPronounGender(current.subject)
 			current.object = cmp.Or(current.object, parsed.findOmittedObject(&current))
+			current.sharedObject = parsed.findSharedObject(&current)
 		}
 		if current.verb == nil && len(parsed.clauses) > 0 && !current.units[0].isConnective() {
 			parsed.clauses[len(parsed.clauses)-1].adoptPostverbalArguments(current)
@@ -113,6 +116,8 @@ func (current *clause) findObject(verbIndex int) *unit {
 		case candidate == current.subject || !candidate.isUnmarkedArgument():
 		case candidate.hasTag(morphology.PlaceTag) && (verb.hasTag(morphology.MotionTag) || verb == current.verb && current.findMarkedDirectObject() != nil):
 		case isSubjectComplement(candidate, verb):
+		case candidate.isNoun() && current.units[index+1].isNoun() && verb == current.verb && current.findMarkedDirectObject() != nil:
+			// बेटी को डांस क्लास में डाला
 		case !candidate.hasTag(morphology.TimeTag | morphology.UnitTag):
 			return candidate
 		case measure == nil && !isDuration(candidate, verb) && verb.agreement.Allows(candidate.agreement&morphology.Direct):

@@ -11,7 +11,7 @@ import (
 func (current *clause) linkPredicates(previousSubject *unit) {
 	for index := range current.units {
 		predicate := &current.units[index]
-		if predicate.controller != nil {
+		if predicate.controller != nil || predicate.hasConstruction(attributiveTag) {
 			continue
 		}
 		if predicate.tense != nil && predicate != current.verb && !predicate.hasConstruction(genitiveTag) {

@@ -61,7 +61,7 @@ func (parsed *sentence) selectBestMatch() unit {
 		if match.headword != nil && !match.IsReversible {
 			match.score += rareWordScore
 		}
-		if parsed.hidesConjunction(match) {
+		if parsed.hidesConjunction(match) || parsed.hidesMeasure(match) {
 			match.score += unlikelyScore
 		}
 		if parsed.isLexicalized(match) {
@@ -116,7 +116,15 @@ func (parsed *sentence) isPlausible(match *unit) bool {
 	hidesHead := match.hasTag(morphology.AdverbialTag) && previous != nil && previous.isModifier() &&
 		parsed.findReading(match.start, morphology.Noun) != nil
 	return !isMedialStem && !hidesHead && !parsed.isFragment(match) && !parsed.isLexicalized(match) && !parsed.isModifierHomograph(match) &&
-		!parsed.hidesConjunction(match)
+		!parsed.hidesConjunction(match) && !parsed.hidesMeasure(match)
+}
+
+// hidesMeasure reports whether match is a multi-word verb whose first word is the measure of the
+// previous numeral: બે વાર લગાડો.
+func (parsed *sentence) hidesMeasure(match *unit) bool {
+	previous := parsed.getLastUnit()
+	return match.Source.Complement != nil && previous != nil && previous.is(morphology.Numeral) && previous.postpositions == nil &&
+		parsed.hasReadingTag(match.start, morphology.UnitTag)
 }
 
 // hidesConjunction reports whether the first word of match joins two clauses here, although match

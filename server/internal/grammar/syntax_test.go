@@ -83,6 +83,10 @@ func TestVerbAgreement(t *testing.T) {
 		{"a plural pronoun for things is not personal", "जो केले यहाँ थे वे अच्छे थे", "જે કેળાં અહીં હતાં તે સારાં હતાં"},
 		{"a reported command agrees with its addressee", "પપ્પાને કહો કે અહીં બેસે", "पापा से कहिए कि यहाँ बैठें"},
 		{"conjoined objects are not a first-person subject", "દૂધ અને ચાદરો લઈશું", "दूध और चादरें लेंगे"},
+		{"a Hindi pronoun shows the plural", "તે આવ્યા", "वे आए"},
+		{"an obligation agrees with a marked object", "लड़की को भर्ती करना पड़ा", "છોકરીને દાખલ કરવી પડી"},
+		{"conjoined verbs share a marked object", "તેણે મને જોઈ પણ ઓળખી નહીં", "उसने मुझे देखा लेकिन नहीं पहचाना"},
+		{"the first noun of a compound is not an object", "मैंने लड़की को संगीत कक्षा में देखा", "મેં છોકરીને સંગીત વર્ગમાં જોઈ"},
 	})
 }
 
@@ -140,6 +144,7 @@ func TestAmbiguousWords(t *testing.T) {
 		{"a question word can split a multi-word verb", "મોડું કેમ થયું?", "देर क्यों हुई?"},
 		{"a conjunction follows a finite verb", "मैं बैठा और कुछ नहीं बोला", "હું બેઠો અને કંઈ ન બોલ્યો"},
 		{"a noun follows a numeral", "दो तौलिए और एक साबुन", "બે ટુવાલ અને એક સાબુ"},
+		{"a measure is not part of a multi-word verb", "બે વાર લગાડો", "दो बार लगाइए"},
 	})
 }
 

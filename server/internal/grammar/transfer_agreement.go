@@ -75,10 +75,7 @@ func (parsed *sentence) transferDependents(current *clause) {
 }
 
 func (parsed *sentence) transferPronoun(pronoun *unit) {
-	// The Gujarati plural તેઓ refers only to people.
-	if parsed.from == indic.Hindi && pronoun.hasTag(morphology.PersonalTag) && pronoun.antecedent != nil && !pronoun.antecedent.isAnimate() {
-		pronoun.Target = parsed.target.FindHeadword(gujaratiThirdSingular, morphology.Pronoun).Lexeme
-	}
+	parsed.selectThirdPersonPronoun(pronoun)
 	agreement := pronoun.Target.Agreement.Narrow(pronoun.agreement.Resolve(morphology.Number))
 	gender := pronoun.agreement.Resolve(morphology.Gender)
 	switch {
@@ -92,6 +89,22 @@ func (parsed *sentence) transferPronoun(pronoun *unit) {
 	pronoun.targetConcord = pronoun.targetForm
 	if pronoun.antecedent != nil {
 		pronoun.targetConcord = ignoreCase(pronoun.antecedent.targetConcord) & morphology.Direct
+	}
+}
+
+// selectThirdPersonPronoun chooses the target lemma by number. Hindi वे serves every plural, and
+// Gujarati તેઓ only people.
+func (parsed *sentence) selectThirdPersonPronoun(pronoun *unit) {
+	antecedent := pronoun.antecedent
+	isPlural := pronoun.agreement.Requires(morphology.Plural)
+	if antecedent != nil && antecedent.targetConcord != 0 {
+		isPlural = antecedent.targetConcord.Requires(morphology.Plural)
+	}
+	switch {
+	case pronoun.Target.Lemma == hindiThirdSingular && isPlural:
+		pronoun.Target = parsed.target.FindHeadword(hindiThirdPlural, morphology.Pronoun).Lexeme
+	case pronoun.Source.Lemma == hindiThirdPlural && antecedent != nil && !antecedent.isAnimate():
+		pronoun.Target = parsed.target.FindHeadword(gujaratiThirdSingular, morphology.Pronoun).Lexeme
 	}
 }
 

@@ -8,9 +8,11 @@ import (
 	"mitthu/server/internal/morphology"
 )
 
-// The lemmas that reflexive transfer generates. The genitive of खुद is अपना.
+// The lemmas that pronoun transfer generates. The genitive of खुद is अपना.
 const (
 	hindiReflexive         = "खुद"
+	hindiThirdSingular     = "वह"
+	hindiThirdPlural       = "वे"
 	gujaratiSecondSingular = "તું"
 	gujaratiSecondPlural   = "તમે"
 	gujaratiThirdSingular  = "તે"

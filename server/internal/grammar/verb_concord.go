@@ -1,6 +1,7 @@
 package grammar
 
 import (
+	"cmp"
 	"slices"
 
 	"mitthu/server/internal/indic"
@@ -10,9 +11,13 @@ import (
 // findVerbConcord returns the target agreement of the clause's finite verb.
 func (parsed *sentence) findVerbConcord(current *clause) morphology.Agreement {
 	verb, subject := current.verb, current.subject
-	agreesWithObject, markedObject := verb.hasMarkedSubject(verb.Target), current.findMarkedDirectObject()
+	agreesWithObject, markedObject := verb.hasMarkedSubject(verb.Target), cmp.Or(current.findMarkedDirectObject(), current.sharedObject)
 	if subject == nil && markedObject != nil && verb.hasConstruction(passiveTag) {
 		agreesWithObject = true
+	}
+	// In मरीज़ को भर्ती करना पड़ा, the noun that keeps its dative is the object.
+	if subject != nil && subject.isNoun() && subject.targetPostposition.isCase(morphology.DativeCase) && verb.Source.Complement != nil {
+		markedObject = cmp.Or(markedObject, subject)
 	}
 	switch {
 	case subject != nil && !agreesWithObject:
