@@ -100,6 +100,18 @@ func (rules *direction) loadConstructions(files fs.FS, path string) (constructio
 	return constructions, err
 }
 
+func collectSourceWords(constructions []*construction) map[string]bool {
+	words := map[string]bool{}
+	for _, rule := range constructions {
+		for _, slot := range rule.source.slots {
+			for _, form := range slot.paradigm {
+				words[form.Key] = true
+			}
+		}
+	}
+	return words
+}
+
 func (pattern verbPattern) getOpenCategory() morphology.Category {
 	for _, slot := range pattern.slots {
 		if slot.paradigm == nil {

@@ -30,7 +30,9 @@ type direction struct {
 	postpositions  postpositionTable
 	auxiliaries    constructionTable
 	tenses         constructionTable
-	weights        selection.Weights
+	// fixedTenseWords holds the folded words of the tenses that have no open verb, such as the copula.
+	fixedTenseWords map[string]bool
+	weights         selection.Weights
 }
 
 // Load reads the embedded lexicon and grammar tables.
@@ -63,6 +65,7 @@ func loadFiles(files fs.FS) (*Grammar, error) {
 		if rules.tenses, err = rules.loadConstructions(files, "grammar/tenses.tsv"); err != nil {
 			return nil, err
 		}
+		rules.fixedTenseWords = collectSourceWords(rules.tenses[""])
 		grammar.directions[from] = rules
 	}
 	return grammar, nil

@@ -36,7 +36,9 @@ func (parsed *sentence) matchSimpleVerbs(start int) {
 	if findNegator(parsed.getReadings(start)) != nil || parsed.findCircumpositions(start) != nil {
 		verbIndex++
 	}
-	parsed.matchTenses(newVerbCursor(start, start, nil), nil, "")
+	if verbIndex > start || parsed.fixedTenseWords[parsed.getWord(start)] {
+		parsed.matchTenses(newVerbCursor(start, start, nil), nil, "")
+	}
 	for _, reading := range parsed.getReadings(verbIndex) {
 		if reading.PartOfSpeech == morphology.Verb {
 			parsed.matchConstructions(newVerbCursor(start, start, reading.Headword), reading.Paradigm, reading.Category)
