@@ -36,8 +36,7 @@ test('acceptance check 8: Clear all shows the empty state', async ({ app, page }
 test.describe('after a swipe and Delete', () => {
   test.beforeEach(async ({ app }) => {
     await app.swipeRow(app.listRows.filter({ hasText: 'लड़का' }));
-    // Chromium can consume a tap that follows a swipe, to stop the fling.
-    await app.getButton('Delete').click();
+    await app.tapButton('Delete');
     await expect(app.listRows).toHaveCount(2);
   });
 

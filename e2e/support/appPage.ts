@@ -1,4 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { expect, type Locator, type Page } from '@playwright/test';
+
+const SWIPE_HOLD_MS = 200;
 
 export type TabName = 'Translate' | 'History' | 'Favorites' | 'Settings';
 
@@ -67,6 +71,8 @@ export class AppPage {
         touchPoints: [{ x: right - 80 - distance, y: top + 60 }],
       });
     }
+    // Lifting a moving finger starts a fling, and Chromium then consumes the next tap to stop it.
+    await setTimeout(SWIPE_HOLD_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
