@@ -58,7 +58,7 @@ func (parsed *sentence) linkEllipticalModifiers(current *clause) {
 	for index := range current.units {
 		modifier := &current.units[index]
 		isHeadless := modifier.is(morphology.Adjective) && modifier.postpositions == nil && modifier.controller == nil && !modifier.hasTag(morphology.AdverbialTag)
-		if isHeadless && modifier.agreement.Allows(topic.agreement) && parsed.decide(current.offset+index, ellipsisLabel, !verb.hasConstruction(perfectiveTag) && !topic.isAnimate()) {
+		if isHeadless && modifier.agreement.Allows(topic.agreement) && parsed.chooseBoolean(current.offset+index, ellipsisLabel, !verb.hasConstruction(perfectiveTag) && !topic.isAnimate()) {
 			modifier.controller = topic
 		}
 	}

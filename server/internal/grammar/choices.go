@@ -35,10 +35,10 @@ const (
 	verbClassFeature
 )
 
-// choose returns the index of the best option for the span that starts at the word start. The rules
+// chooseOption returns the index of the best option for the span that starts at the word start. The rules
 // propose defaultIndex, and the selection model can overrule them. parsed.context must hold any
 // context features beyond the neighboring words.
-func (parsed *sentence) choose(start int, options []option, defaultIndex int) int {
+func (parsed *sentence) chooseOption(start int, options []option, defaultIndex int) int {
 	const longSentenceWordCount = 16
 	if len(options) < 2 {
 		return defaultIndex
@@ -81,13 +81,13 @@ func (parsed *sentence) choose(start int, options []option, defaultIndex int) in
 	if parsed.observe != nil {
 		return parsed.observe(decision)
 	}
-	if len(parsed.words) == 1 {
+	if parsed.isSingleWord() {
 		return defaultIndex // A single word gets its dictionary translation.
 	}
 	return bestIndex
 }
 
-// chooseForUnit is choose for a unit of the segmented sentence, with its clause as context.
+// chooseForUnit is chooseOption for a unit of the segmented sentence, with its clause as context.
 func (parsed *sentence) chooseForUnit(index int, options []option, defaultIndex int) int {
 	if len(options) < 2 {
 		return defaultIndex
@@ -119,7 +119,7 @@ func (parsed *sentence) chooseForUnit(index int, options []option, defaultIndex 
 		}
 	}
 	parsed.context = append(parsed.context, subjectClassFeature.Combine(subjectClass))
-	return parsed.choose(current.start, options, defaultIndex)
+	return parsed.chooseOption(current.start, options, defaultIndex)
 }
 
 // The labels of the yes-or-no choices.
@@ -131,8 +131,8 @@ var (
 	barePluralLabel    = selection.NewFeature("bare plural")
 )
 
-// decide makes a yes-or-no choice about the unit at index.
-func (parsed *sentence) decide(index int, label selection.Feature, defaultAnswer bool) bool {
+// chooseBoolean makes a yes-or-no choice about the unit at index.
+func (parsed *sentence) chooseBoolean(index int, label selection.Feature, defaultAnswer bool) bool {
 	end, defaultIndex := parsed.units[index].end, 0
 	if defaultAnswer {
 		defaultIndex = 1

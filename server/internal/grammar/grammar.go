@@ -37,10 +37,7 @@ type direction struct {
 
 // Load reads the embedded lexicon and grammar tables.
 func Load() (*Grammar, error) {
-	return loadFiles(data.GrammarFiles)
-}
-
-func loadFiles(files fs.FS) (*Grammar, error) {
+	files := data.GrammarFiles
 	lexicon, err := morphology.LoadLexicon(files)
 	if err != nil {
 		return nil, err

@@ -50,6 +50,17 @@ func TestSingleWordIsForcedToItsDefaultSenseInTheMatchingForm(t *testing.T) {
 	assert.Equal(t, expected, analyzeText(t, "किताबें", indic.Hindi).Candidates)
 }
 
+func TestFinalPunctuationDoesNotChangeTheTranslationOfASingleWord(t *testing.T) {
+	pairs, err := corpus.ReadPairs("../../data/evaluation/everyday-words.tsv")
+	require.NoError(t, err)
+	for _, pair := range pairs {
+		for _, from := range indic.Languages {
+			word := pair.GetText(from)
+			assert.Equal(t, analyzeText(t, word, from).Candidates[0].Words, analyzeText(t, word+".", from).Candidates[0].Words, word)
+		}
+	}
+}
+
 func TestUnknownWordLowersConfidence(t *testing.T) {
 	assert.Less(t, analyzeText(t, "मेरी झपकलु नई है", indic.Hindi).Confidence, analyzeText(t, "मेरी किताब नई है", indic.Hindi).Confidence)
 }

@@ -87,8 +87,12 @@ func (parsed *sentence) scoreVerb(match *unit) int {
 // isNominalHomograph reports whether the first word of a verb match is likelier to be another part
 // of speech.
 func (parsed *sentence) isNominalHomograph(match *unit) bool {
-	if len(parsed.words) == 1 {
-		return match.isFiniteVerb() && match.headword != nil
+	if parsed.isSingleWord() {
+		// In isolation, a finite verb loses if it is a derived passive or has a dictionary homograph.
+		hasDictionaryReading := slices.ContainsFunc(parsed.readings[0], func(reading morphology.Reading) bool {
+			return reading.Key == parsed.words[0] || reading.PartOfSpeech != morphology.Verb && reading.Senses[0].IsReversible
+		})
+		return match.isFiniteVerb() && match.headword != nil && (hasDictionaryReading || match.hasTag(morphology.DerivedTag))
 	}
 	if previous := parsed.getLastUnit(); previous != nil && previous.is(morphology.Name) && match.end == match.start+1 && parsed.findReading(match.start, morphology.Particle) != nil {
 		// सुनीता जी

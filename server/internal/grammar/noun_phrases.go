@@ -190,7 +190,7 @@ func (parsed *sentence) resolveDemonstrative(current *clause, index int) {
 		head = predicate
 	} else if head == nil || !head.is(morphology.Noun) || current.units[index+1].is(morphology.Pronoun) ||
 		current.units[index+1].hasTag(morphology.QuestionTag) ||
-		!parsed.decide(current.offset+index, determinerLabel, !pronoun.isAnimate() || current.hasOtherSubject(pronoun, head)) {
+		!parsed.chooseBoolean(current.offset+index, determinerLabel, !pronoun.isAnimate() || current.hasOtherSubject(pronoun, head)) {
 		return
 	}
 	if determiner.agreement.Allows(head.agreement) {

@@ -105,7 +105,7 @@ func (parsed *sentence) chooseMatch(bestIndex int) int {
 	if previous := parsed.getLastUnit(); previous != nil {
 		parsed.context = append(parsed.context, previousClassFeature.Combine(previous.getClass()))
 	}
-	return matchIndexes[parsed.choose(parsed.matches[0].start, options, slices.Index(matchIndexes, bestIndex))]
+	return matchIndexes[parsed.chooseOption(parsed.matches[0].start, options, slices.Index(matchIndexes, bestIndex))]
 }
 
 // isPlausible reports whether the selection model may prefer match to the best match.

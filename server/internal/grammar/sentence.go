@@ -115,6 +115,11 @@ func (parsed *sentence) isDelimited(match *unit) bool {
 	return parsed.isPunctuation(match.start-1) && parsed.isPunctuation(match.end)
 }
 
+// isSingleWord reports whether the sentence is one word, with or without final punctuation.
+func (parsed *sentence) isSingleWord() bool {
+	return parsed.findLastWordIndex() == 0
+}
+
 func (parsed *sentence) isSourceWord(index int) bool {
 	first, _ := utf8.DecodeRuneInString(parsed.getWord(index))
 	language, isLetter := indic.DetectLetter(first)

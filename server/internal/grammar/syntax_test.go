@@ -123,6 +123,8 @@ func TestAmbiguousWords(t *testing.T) {
 		{"a context cue selects a sense", "मैं कॉलेज में पढ़ता हूँ", "હું કૉલેજમાં ભણું છું"},
 		{"a genitive marker can be a verb", "उसने कोशिश की", "તેણે પ્રયત્ન કર્યો"},
 		{"a noun follows a genitive", "यह मेरा खाता है", "આ મારું ખાતું છે"},
+		{"a command in isolation outranks the plural of a rare noun", "બોલો", "बोलिए"},
+		{"an infinitive in isolation outranks a derived passive", "જોવા", "देखने"},
 		{"a numeral can be an imperative", "दो केले दो", "બે કેળાં આપો"},
 		{"a particle can be a conjunction", "હું પણ ગયો પણ દુકાન બંધ હતી", "मैं भी गया लेकिन दुकान बंद थी"},
 		{"a conjunction can be an adverb", "मुझे और चाहिए", "મારે વધુ જોઈએ છે"},

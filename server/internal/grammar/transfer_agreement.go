@@ -129,7 +129,7 @@ func (parsed *sentence) transferNoun(index int) {
 	if noun.hasTag(morphology.EpiceneTag) && agreement.Requires(morphology.Feminine) {
 		gender = morphology.Feminine
 	}
-	if agreement.Project(morphology.Number) == morphology.AnyAgreement && noun.is(morphology.Noun) && parsed.decide(index, pluralReadingLabel, false) {
+	if agreement.Project(morphology.Number) == morphology.AnyAgreement && noun.is(morphology.Noun) && parsed.chooseBoolean(index, pluralReadingLabel, false) {
 		concordNumber = morphology.Plural
 	}
 	formNumber := concordNumber
@@ -137,7 +137,7 @@ func (parsed *sentence) transferNoun(index int) {
 	case target.HasTag(morphology.PluralTag):
 		formNumber, concordNumber = morphology.Plural, morphology.Plural
 	case noun.hasTag(morphology.PersonTag) && !noun.isQuantified && formAgreement.Allows(morphology.Singular):
-		if concordNumber == morphology.Plural && parsed.decide(index, barePluralLabel, true) {
+		if concordNumber == morphology.Plural && parsed.chooseBoolean(index, barePluralLabel, true) {
 			formNumber = morphology.Singular
 		}
 		isGujaratiFeminine := parsed.from == indic.Hindi && gender == morphology.Feminine
@@ -150,7 +150,7 @@ func (parsed *sentence) transferNoun(index int) {
 	case target.HasTag(morphology.MassTag), noun.hasTag(morphology.PluralTag) && !noun.isAnimate() && !noun.isQuantified:
 		formNumber, concordNumber = morphology.Singular, morphology.Singular
 	case parsed.from == indic.Hindi && target.HasTag(morphology.InvariableTag),
-		concordNumber == morphology.Plural && parsed.decide(index, barePluralLabel, parsed.omitsPluralEnding(noun, formAgreement, grammaticalCase)):
+		concordNumber == morphology.Plural && parsed.chooseBoolean(index, barePluralLabel, parsed.omitsPluralEnding(noun, formAgreement, grammaticalCase)):
 		formNumber = morphology.Singular
 	}
 

@@ -71,7 +71,7 @@ func (parsed *sentence) inferOmittedPerson(current *clause) morphology.Agreement
 	isStatement := parsed.getWord(verb.end) != "?"
 	isFirstPerson := verb.hasConstruction(futureTag) && isStatement ||
 		verb.agreement.Requires(morphology.Plural) && (verb.hasConstruction(hortativeTag) || isAfterImperative)
-	if parsed.decide(current.offset+len(current.units)-1, firstPersonLabel, isFirstPerson) {
+	if parsed.chooseBoolean(current.offset+len(current.units)-1, firstPersonLabel, isFirstPerson) {
 		return morphology.FirstPerson
 	}
 	return morphology.AnyAgreement
