@@ -88,11 +88,11 @@ func (parsed *sentence) scoreVerb(match *unit) int {
 // of speech.
 func (parsed *sentence) isNominalHomograph(match *unit) bool {
 	if parsed.isSingleWord() {
-		// In isolation, a finite verb loses if it is a derived passive or has a dictionary homograph.
+		// In isolation, a finite verb loses if it is a bare stem or a derived passive, or has a dictionary homograph.
 		hasDictionaryReading := slices.ContainsFunc(parsed.readings[0], func(reading morphology.Reading) bool {
 			return reading.Key == parsed.words[0] || reading.PartOfSpeech != morphology.Verb && reading.Senses[0].IsReversible
 		})
-		return match.isFiniteVerb() && match.headword != nil && (hasDictionaryReading || match.hasTag(morphology.DerivedTag))
+		return match.isFiniteVerb() && match.headword != nil && (hasDictionaryReading || match.isBareImperative() || match.hasTag(morphology.DerivedTag))
 	}
 	if previous := parsed.getLastUnit(); previous != nil && previous.is(morphology.Name) && match.end == match.start+1 && parsed.findReading(match.start, morphology.Particle) != nil {
 		// सुनीता जी

@@ -125,6 +125,7 @@ func TestAmbiguousWords(t *testing.T) {
 		{"a noun follows a genitive", "यह मेरा खाता है", "આ મારું ખાતું છે"},
 		{"a command in isolation outranks the plural of a rare noun", "બોલો", "बोलिए"},
 		{"an infinitive in isolation outranks a derived passive", "જોવા", "देखने"},
+		{"an infinitive in isolation outranks a bare stem", "જવા", "जाने"},
 		{"a numeral can be an imperative", "दो केले दो", "બે કેળાં આપો"},
 		{"a particle can be a conjunction", "હું પણ ગયો પણ દુકાન બંધ હતી", "मैं भी गया लेकिन दुकान बंद थी"},
 		{"a conjunction can be an adverb", "मुझे और चाहिए", "મારે વધુ જોઈએ છે"},
